@@ -1,0 +1,51 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from purnama.database import create_database_engine
+from purnama.errors import ErrorBody, register_error_handlers
+from purnama.routers import ROUTERS
+from purnama.settings import Settings
+
+
+def create_app(settings: Settings) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Purnama",
+        version=version("purnama"),
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorBody}},
+        # The interactive documentation pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.allowed_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After"],
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,59 @@
+"""The engine, the declarative base and the transaction of a request."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+    }
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    # hide_parameters keeps patient data out of exception messages and logs.
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC"},
+    )
+
+
+def run_after_commit(db: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Defer `callback` until the request's transaction commits. A rollback discards it."""
+    db.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    async with request.app.state.session_factory.begin() as db:
+        yield db
+    for callback in db.info.get(AFTER_COMMIT_KEY, []):
+        await callback()
+
+
+# The "function" scope commits before the response is sent, so a 2xx status means "stored".
+Database = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from purnama.schemas import ApiModel, FreeText, Instant, Name
+
+
+class ReferralContent(ApiModel):
+    pregnancy_id: UUID
+    referred_at: Instant
+    destination: Name
+    reason: FreeText
+    treatment: FreeText | None = None
+    is_refused: bool = False
+    returned_at: Instant | None = None

@@ -1,0 +1,16 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from purnama.schemas import ApiModel, Instant
+
+
+class ManualRiskContent(ApiModel):
+    """One period of a manual factor. The factor is active while any of its records is active."""
+
+    pregnancy_id: UUID
+    code: Annotated[str, Field(max_length=64)]
+    active: bool
+    detected_at: Instant
+    is_dismissed: bool = Field(default=False, description="Marks a dismissed suggestion")

@@ -1,0 +1,5 @@
+pytest_plugins = [
+    "tests.support.database",
+    "tests.support.application",
+    "tests.support.accounts",
+]
