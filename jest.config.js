@@ -1,0 +1,31 @@
+const UI_DIRECTORIES = 'components|hooks|native|navigation|screens';
+const UNTRANSPILED_PACKAGES =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list';
+
+const sharedOptions = { roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/e2e'] };
+
+function buildPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupPhoneTests.js'],
+    testMatch: [`<rootDir>/src/@(${UI_DIRECTORIES})/**/*.test.js`, '<rootDir>/src/*.test.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: [`<rootDir>/src/!(${UI_DIRECTORIES})/**/*.test.js`],
+    },
+    buildPhoneProject('android'),
+    buildPhoneProject('ios'),
+    { ...sharedOptions, displayName: 'sync', testMatch: ['<rootDir>/e2e/sync/**/*.test.js'] },
+  ],
+};
