@@ -1,3 +1,6 @@
+// The phone's time zone in tests.
+process.env.TZ = 'Asia/Jakarta';
+
 const UI_DIRECTORIES = 'components|hooks|native|navigation|screens';
 const UNTRANSPILED_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list';

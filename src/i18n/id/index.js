@@ -1,0 +1,16 @@
+export { accounts } from './accounts';
+export { clinical } from './clinical';
+export { common } from './common';
+export { consultations } from './consultations';
+export { ctg } from './ctg';
+export { documents } from './documents';
+export { facility } from './facility';
+export { home } from './home';
+export { labour } from './labour';
+export { patients } from './patients';
+export { pregnancies } from './pregnancies';
+export { progress } from './progress';
+export { risks } from './risks';
+export { schedule } from './schedule';
+export { sessions } from './sessions';
+export { sync } from './sync';
