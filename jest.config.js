@@ -5,7 +5,7 @@ const UI_DIRECTORIES = 'components|hooks|native|navigation|screens';
 const UNTRANSPILED_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list';
 
-const sharedOptions = { roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/e2e'] };
+const sharedOptions = { modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/dist'] };
 
 function buildPhoneProject(platform) {
   return {
