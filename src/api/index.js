@@ -1,0 +1,2 @@
+export { ApiError } from './ApiError';
+export { createPublicClient, createUserClient } from './clients';
