@@ -1,5 +1,6 @@
 pytest_plugins = [
     "tests.support.database",
+    "tests.support.sync_client",
     "tests.support.application",
     "tests.support.accounts",
 ]

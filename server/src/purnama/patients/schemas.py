@@ -1,8 +1,10 @@
 from typing import Annotated, Literal
+from uuid import UUID
 
 from pydantic import Field
 
 from purnama.phone_numbers import PhoneNumber
+from purnama.records.schemas import RecordMetadata
 from purnama.schemas import ApiModel, CalendarDate, FreeText, Name
 
 
@@ -16,3 +18,8 @@ class PatientContent(ApiModel):
     height_cm: Annotated[float, Field(ge=100, le=200)] | None = None
     blood_type: Literal["A", "B", "AB", "O"] | None = None
     archived: bool = False
+
+
+class PatientRecord(PatientContent, RecordMetadata):
+    record_type: Literal["patient"]
+    owner_id: UUID

@@ -3,8 +3,12 @@ from uuid import UUID
 
 from pydantic import Field
 
+from purnama.records.schemas import RecordMetadata
 from purnama.schemas import ApiModel, CalendarDate
 from purnama.sessions.measurements import BloodLossMl, DeliveryMode, Newborns, WeightKg
+
+GestationalCategory = Literal["preterm", "term", "serotinus"]
+PregnancyStatus = Literal["pregnant", "intrapartum", "postnatal", "closed"]
 
 
 class PregnancyOutcome(ApiModel):
@@ -34,3 +38,7 @@ class PregnancyContent(ApiModel):
     closure_reason: (
         Literal["completed", "maternal_death", "transferred_out", "lost_to_follow_up"] | None
     ) = None
+
+
+class PregnancyRecord(PregnancyContent, RecordMetadata):
+    record_type: Literal["pregnancy"]

@@ -1,5 +1,7 @@
+from typing import Literal
 from uuid import UUID
 
+from purnama.records.schemas import RecordMetadata
 from purnama.schemas import ApiModel, FreeText, Instant, Name
 
 
@@ -11,3 +13,7 @@ class ReferralContent(ApiModel):
     treatment: FreeText | None = None
     is_refused: bool = False
     returned_at: Instant | None = None
+
+
+class ReferralRecord(ReferralContent, RecordMetadata):
+    record_type: Literal["referral"]

@@ -1,8 +1,9 @@
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from purnama.records.schemas import RecordMetadata
 from purnama.schemas import ApiModel, Instant
 
 
@@ -14,3 +15,7 @@ class ManualRiskContent(ApiModel):
     active: bool
     detected_at: Instant
     is_dismissed: bool = Field(default=False, description="Marks a dismissed suggestion")
+
+
+class ManualRiskRecord(ManualRiskContent, RecordMetadata):
+    record_type: Literal["manualRisk"]

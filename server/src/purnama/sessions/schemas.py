@@ -1,8 +1,9 @@
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from purnama.records.schemas import Amendment, RecordMetadata
 from purnama.schemas import ApiModel, FreeText, Instant
 from purnama.sessions.measurements import (
     BloodLossMl,
@@ -119,6 +120,20 @@ class PncSessionContent(BaseSessionContent):
     fields: PncFields
 
 
-SessionContent = Annotated[
-    AncSessionContent | IncSessionContent | PncSessionContent, Field(discriminator="type")
-]
+SessionContent = AncSessionContent | IncSessionContent | PncSessionContent
+SESSION_SCHEMA_BY_TYPE: dict[str, type[SessionContent]] = {
+    "ANC": AncSessionContent,
+    "INC": IncSessionContent,
+    "PNC": PncSessionContent,
+}
+
+
+class SessionRecord(BaseSessionContent, RecordMetadata):
+    record_type: Literal["session"]
+    type: Literal["ANC", "INC", "PNC"]
+    fields: AncFields | IncFields | PncFields
+    amendments: list[Amendment]
+
+
+def parse_session(content: dict[str, Any]) -> SessionContent:
+    return SESSION_SCHEMA_BY_TYPE[content["type"]].model_validate(content)

@@ -1,6 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
+from purnama.records.schemas import RecordMetadata
 from purnama.schemas import ApiModel, FreeText, Instant
 
 
@@ -14,3 +15,8 @@ class VisitContent(ApiModel):
     reminder: bool = True
     notes: FreeText | None = None
     deleted_at: Instant | None = None
+
+
+class VisitRecord(VisitContent, RecordMetadata):
+    record_type: Literal["visit"]
+    owner_id: UUID

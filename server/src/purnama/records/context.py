@@ -1,0 +1,37 @@
+"""The start of every write: the facility lock, the author and the clock."""
+
+from dataclasses import dataclass, field
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from purnama.auth.models import User
+from purnama.facilities.models import Facility
+
+
+@dataclass(frozen=True)
+class WriteContext:
+    db: AsyncSession
+    author: User
+    facility_id: UUID
+    time_zone: ZoneInfo
+    now: datetime
+    # The time at which the author saved. It is displayed and decides nothing.
+    saved_at: datetime
+    operation_id: UUID = field(default_factory=uuid4)
+
+
+async def begin_write(db: AsyncSession, author: User, facility_id: UUID | None) -> WriteContext:
+    """Lock the facility's revision counter until the transaction ends.
+
+    Writers then commit in revision order, so a cursor never passes an uncommitted row, and no
+    record changes between the check of a rule and the write.
+    """
+    # key_share selects FOR NO KEY UPDATE, which does not block foreign key checks.
+    query = select(Facility.id, Facility.time_zone).with_for_update(key_share=True)
+    facility = (await db.execute(query.where(Facility.id == facility_id))).one()
+    now = datetime.now(UTC)
+    return WriteContext(db, author, facility.id, ZoneInfo(facility.time_zone), now, saved_at=now)

@@ -1,0 +1,64 @@
+"""Writes validated content. Each write takes the next revision and appends an audit event."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import text
+
+from purnama.audit.service import record_audit_event
+from purnama.records.content import list_changed_fields
+from purnama.records.context import WriteContext
+from purnama.records.models import Record
+from purnama.records.schemas import RecordType
+from purnama.schemas import format_instant
+
+INCREMENT_REVISION = text(
+    "UPDATE facilities SET last_revision = last_revision + 1 WHERE id = :id RETURNING last_revision"
+)
+
+
+async def start_revision(context: WriteContext, record: Record, action: str) -> None:
+    record.revision = await context.db.scalar(INCREMENT_REVISION, {"id": context.facility_id})
+    record.updated_by = context.author.id
+    record.updated_at = context.saved_at
+    record_audit_event(context.db, f"{record.record_type}.{action}", context.author, record.id)
+
+
+async def insert_record(
+    context: WriteContext,
+    record_type: RecordType,
+    record_id: UUID,
+    parent: Record | None,
+    content: dict[str, Any],
+) -> Record:
+    record = Record(
+        id=record_id,
+        facility_id=context.facility_id,
+        record_type=record_type,
+        patient_id=parent.patient_id if parent else record_id,
+        pregnancy_id=parent.id if parent and parent.record_type == "pregnancy" else None,
+        owner_id=context.author.id if record_type in ("patient", "visit") else None,
+        content=content,
+        amendments=[] if record_type == "session" else None,
+        created_by=context.author.id,
+        created_at=context.saved_at,
+    )
+    await start_revision(context, record, "create")
+    context.db.add(record)
+    await context.db.flush()
+    return record
+
+
+async def replace_content(
+    context: WriteContext, record: Record, content: dict[str, Any], *, is_automatic: bool = False
+) -> None:
+    """`is_automatic` marks a change that the server derived from the author's operation."""
+    await start_revision(context, record, "update")
+    field_update = {
+        "updatedBy": str(context.author.id),
+        "updatedAt": format_instant(context.saved_at),
+        "isAutomatic": is_automatic,
+    }
+    changed_fields = list_changed_fields(record.content, content)
+    record.field_updates = record.field_updates | dict.fromkeys(changed_fields, field_update)
+    record.content = content

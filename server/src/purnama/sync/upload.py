@@ -1,0 +1,94 @@
+"""Applies a batch of operations in order, each at most once and in its own savepoint."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field, replace
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from purnama.errors import InvalidFieldsError, NotFoundError
+from purnama.records.content import parse_payload, parse_uuid
+from purnama.records.context import WriteContext
+from purnama.records.errors import DuplicateRecordError, EditConflictError, UnknownReferenceError
+from purnama.records.models import Record
+from purnama.records.schemas import RecordMerge, RecordUpdate
+from purnama.records.serialization import serialize_record
+from purnama.records.service import create_record, merge_record, update_record
+from purnama.sync.blocking import BlockedRecords
+from purnama.sync.models import AppliedOperation
+from purnama.sync.schemas import Operation
+
+OperationResult = dict[str, Any]
+
+
+@dataclass
+class Batch:
+    context: WriteContext
+    record_ids_by_applied_id: dict[UUID, UUID]
+    blocked_records: BlockedRecords = field(default_factory=BlockedRecords)
+
+
+async def apply_operations(
+    context: WriteContext, operations: Sequence[object]
+) -> list[OperationResult]:
+    """Return one result for each item of `operations`, which is unvalidated JSON."""
+    documents = [item if isinstance(item, dict) else {} for item in operations]
+    query = select(AppliedOperation).where(
+        AppliedOperation.facility_id == context.facility_id,
+        AppliedOperation.id.in_([parse_uuid(document.get("id")) for document in documents]),
+    )
+    batch = Batch(context, {row.id: row.record_id for row in await context.db.scalars(query)})
+    results = []
+    for document in documents:
+        result = await process_operation(batch, document)
+        record_id = parse_uuid(document.get("recordId"))
+        if record_id and result["status"] != "applied":
+            await batch.blocked_records.add_record(context, record_id)
+        results.append({"id": parse_uuid(document.get("id")), **result})
+    return results
+
+
+async def process_operation(batch: Batch, document: dict[str, Any]) -> OperationResult:
+    try:
+        operation = parse_payload(Operation, document)
+        if record_id := batch.record_ids_by_applied_id.get(operation.id):
+            record = await batch.context.db.get_one(Record, record_id)
+        elif await batch.blocked_records.blocks_operation(batch.context, operation):
+            return {"status": "blocked"}
+        else:
+            record = await apply_in_savepoint(batch.context, operation)
+            batch.record_ids_by_applied_id[operation.id] = record.id
+    except EditConflictError as error:
+        stored = serialize_record(error.record)
+        return {"status": "conflict", "record": stored, "conflicts": error.conflicts}
+    except DuplicateRecordError as error:
+        return {"status": "rejected", "errors": error.body.errors, "existingId": error.existing_id}
+    except InvalidFieldsError as error:
+        return {"status": "rejected", "errors": error.body.errors}
+    return {"status": "applied", "record": serialize_record(record)}
+
+
+async def apply_in_savepoint(batch_context: WriteContext, operation: Operation) -> Record:
+    saved_at = min(operation.created_at, batch_context.now)
+    context = replace(batch_context, operation_id=operation.id, saved_at=saved_at)
+    async with context.db.begin_nested():
+        try:
+            record = await dispatch_operation(context, operation)
+        except NotFoundError:
+            raise UnknownReferenceError("recordId", operation.record_type) from None
+        context.db.add(
+            AppliedOperation(facility_id=context.facility_id, id=operation.id, record_id=record.id)
+        )
+    return record
+
+
+async def dispatch_operation(context: WriteContext, operation: Operation) -> Record:
+    record_type, record_id = operation.record_type, operation.record_id
+    if operation.action == "create":
+        return await create_record(context, record_type, record_id, operation.payload)
+    if operation.action == "update":
+        update = parse_payload(RecordUpdate, operation.payload)
+        return await update_record(context, record_type, record_id, update)
+    merge = parse_payload(RecordMerge, operation.payload)
+    return await merge_record(context, record_type, record_id, merge.target_id)
