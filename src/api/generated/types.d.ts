@@ -39,10 +39,470 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Records */
+        get: operations["downloadRecords"];
+        put?: never;
+        /** Upload Operations */
+        post: operations["uploadOperations"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/patients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Patient */
+        post: operations["createPatient"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/patients/{patient_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Patient */
+        patch: operations["updatePatient"];
+        trace?: never;
+    };
+    "/pregnancies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Pregnancy */
+        post: operations["createPregnancy"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pregnancies/{pregnancy_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Pregnancy */
+        patch: operations["updatePregnancy"];
+        trace?: never;
+    };
+    "/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Session */
+        post: operations["createSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sessions/{session_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Session */
+        patch: operations["updateSession"];
+        trace?: never;
+    };
+    "/manual-risks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Manual Risk */
+        post: operations["createManualRisk"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/manual-risks/{manual_risk_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Manual Risk */
+        patch: operations["updateManualRisk"];
+        trace?: never;
+    };
+    "/visits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Visit */
+        post: operations["createVisit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/visits/{visit_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Visit */
+        patch: operations["updateVisit"];
+        trace?: never;
+    };
+    "/referrals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Referral */
+        post: operations["createReferral"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/referrals/{referral_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Referral */
+        patch: operations["updateReferral"];
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** Amendment */
+        Amendment: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Authorid
+             * Format: uuid
+             */
+            authorId: string;
+            /**
+             * Amendedat
+             * Format: date-time
+             */
+            amendedAt: string;
+            /** Reason */
+            reason?: string | null;
+            /** Changes */
+            changes: components["schemas"]["FieldChange"][];
+        };
+        /** AncFields */
+        AncFields: {
+            /** Fhrbpm */
+            fhrBpm?: number | null;
+            /** Secondfetusfhrbpm */
+            secondFetusFhrBpm?: number | null;
+            /** Isfhrnotheard */
+            isFhrNotHeard?: boolean | null;
+            /** Presentation */
+            presentation?: ("cephalic" | "breech" | "transverse") | null;
+            /** Bpsys */
+            bpSys?: number | null;
+            /** Bpdia */
+            bpDia?: number | null;
+            /** Pulsebpm */
+            pulseBpm?: number | null;
+            /** Temperaturec */
+            temperatureC?: number | null;
+            /** Weightkg */
+            weightKg?: number | null;
+            /** Muaccm */
+            muacCm?: number | null;
+            /** Fundalcm */
+            fundalCm?: number | null;
+            /** Hbgdl */
+            hbGdl?: number | null;
+            /** Proteinuria */
+            proteinuria?: ("negative" | "trace" | "+1" | "+2" | "+3" | "+4") | null;
+            /** Oedema */
+            oedema?: boolean | null;
+            /** Ttstatus */
+            ttStatus?: ("T0" | "T1" | "T2" | "T3" | "T4" | "T5") | null;
+            /** Irontabletcount */
+            ironTabletCount?: number | null;
+            /** Isseenbydoctor */
+            isSeenByDoctor?: boolean | null;
+            /** Hivresult */
+            hivResult?: ("non_reactive" | "reactive") | null;
+            /** Syphilisresult */
+            syphilisResult?: ("non_reactive" | "reactive") | null;
+            /** Hbsagresult */
+            hbsagResult?: ("non_reactive" | "reactive") | null;
+            /** Dangersigns */
+            dangerSigns?: ("bleeding" | "severe_headache" | "blurred_vision" | "convulsions" | "high_fever" | "severe_abdominal_pain" | "severe_vomiting" | "breathlessness" | "leaking_fluid" | "reduced_fetal_movement")[] | null;
+            /** Complaints */
+            complaints?: string | null;
+        };
+        /** AncSessionContent */
+        AncSessionContent: {
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Date
+             * Format: date-time
+             * @description The clinical time; for INC, the admission time
+             */
+            date: string;
+            /** Notes */
+            notes?: string | null;
+            /**
+             * Voided
+             * @default false
+             */
+            voided: boolean;
+            /**
+             * Type
+             * @constant
+             */
+            type: "ANC";
+            fields: components["schemas"]["AncFields"];
+        };
+        /** AppliedResult */
+        AppliedResult: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "applied";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Record */
+            record: components["schemas"]["PatientRecord"] | components["schemas"]["PregnancyRecord"] | components["schemas"]["SessionRecord"] | components["schemas"]["ManualRiskRecord"] | components["schemas"]["VisitRecord"] | components["schemas"]["ReferralRecord"] | components["schemas"]["CtgConclusionRecord"];
+        };
+        /** BlockedResult */
+        BlockedResult: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "blocked";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /** ConflictResult */
+        ConflictResult: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "conflict";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Record */
+            record: components["schemas"]["PatientRecord"] | components["schemas"]["PregnancyRecord"] | components["schemas"]["SessionRecord"] | components["schemas"]["ManualRiskRecord"] | components["schemas"]["VisitRecord"] | components["schemas"]["ReferralRecord"] | components["schemas"]["CtgConclusionRecord"];
+            /** Conflicts */
+            conflicts: components["schemas"]["FieldConflict"][];
+        };
+        /** CtgConclusionRecord */
+        CtgConclusionRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Consultationid
+             * Format: uuid
+             */
+            consultationId: string;
+            /**
+             * Ctgid
+             * Format: uuid
+             */
+            ctgId: string;
+            /**
+             * Recordedat
+             * Format: date-time
+             */
+            recordedAt: string;
+            /**
+             * Conclusion
+             * @enum {string}
+             */
+            conclusion: "reassuring" | "suspicious" | "pathological";
+            /** Advice */
+            advice?: string | null;
+            /** Obstetricianname */
+            obstetricianName: string;
+            /**
+             * Answeredat
+             * Format: date-time
+             */
+            answeredAt: string;
+            /**
+             * Iswithdrawn
+             * @default false
+             */
+            isWithdrawn: boolean;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "ctgConclusion";
+        };
+        /** DownloadResponse */
+        DownloadResponse: {
+            /** Records */
+            records: (components["schemas"]["PatientRecord"] | components["schemas"]["PregnancyRecord"] | components["schemas"]["SessionRecord"] | components["schemas"]["ManualRiskRecord"] | components["schemas"]["VisitRecord"] | components["schemas"]["ReferralRecord"] | components["schemas"]["CtgConclusionRecord"])[];
+            /** Cursor */
+            cursor: string;
+            /** Hasmore */
+            hasMore: boolean;
+            /** Remainingcount */
+            remainingCount: number;
+            /** Isreset */
+            isReset: boolean;
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
+        };
         /** ErrorBody */
         ErrorBody: {
             /** Code */
@@ -51,6 +511,35 @@ export interface components {
             message: string;
             /** Errors */
             errors: components["schemas"]["FieldError"][];
+        };
+        /** FieldChange */
+        FieldChange: {
+            /** Field */
+            field: string;
+            /** Previous */
+            previous?: unknown;
+            /** Value */
+            value?: unknown;
+        };
+        /**
+         * FieldConflict
+         * @description The stored value of a field, with the author and the time of its last change.
+         */
+        FieldConflict: {
+            /** Field */
+            field: string;
+            /** Value */
+            value: unknown;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
         };
         /**
          * FieldError
@@ -63,6 +552,683 @@ export interface components {
             code: string;
             /** Message */
             message: string;
+        };
+        /** IncFields */
+        IncFields: {
+            /** Observations */
+            observations?: components["schemas"]["LabourObservation"][] | null;
+            /** Deliveredat */
+            deliveredAt?: string | null;
+            /** Deliverymode */
+            deliveryMode?: ("spontaneous" | "vacuum" | "forceps" | "caesarean") | null;
+            /** Placentadeliveredat */
+            placentaDeliveredAt?: string | null;
+            /** Bloodlossml */
+            bloodLossMl?: number | null;
+            /** Newborns */
+            newborns?: components["schemas"]["Newborn"][] | null;
+            /** Disposition */
+            disposition?: ("referred" | "not_in_labour") | null;
+        };
+        /** IncSessionContent */
+        IncSessionContent: {
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Date
+             * Format: date-time
+             * @description The clinical time; for INC, the admission time
+             */
+            date: string;
+            /** Notes */
+            notes?: string | null;
+            /**
+             * Voided
+             * @default false
+             */
+            voided: boolean;
+            /**
+             * Type
+             * @constant
+             */
+            type: "INC";
+            fields: components["schemas"]["IncFields"];
+        };
+        /** LabourObservation */
+        LabourObservation: {
+            /** Fhrbpm */
+            fhrBpm?: number | null;
+            /** Secondfetusfhrbpm */
+            secondFetusFhrBpm?: number | null;
+            /** Isfhrnotheard */
+            isFhrNotHeard?: boolean | null;
+            /** Presentation */
+            presentation?: ("cephalic" | "breech" | "transverse") | null;
+            /** Bpsys */
+            bpSys?: number | null;
+            /** Bpdia */
+            bpDia?: number | null;
+            /** Pulsebpm */
+            pulseBpm?: number | null;
+            /** Temperaturec */
+            temperatureC?: number | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Observedat
+             * Format: date-time
+             */
+            observedAt: string;
+            /** Dilationcm */
+            dilationCm?: number | null;
+            /** Contractioncount */
+            contractionCount?: number | null;
+            /** Contractiondurationsec */
+            contractionDurationSec?: number | null;
+            /** Descentfifths */
+            descentFifths?: number | null;
+            /** Membranes */
+            membranes?: ("intact" | "clear" | "meconium" | "blood" | "dry") | null;
+            /** Proteinuria */
+            proteinuria?: ("negative" | "trace" | "+1" | "+2" | "+3" | "+4") | null;
+            /** Drugsgiven */
+            drugsGiven?: string | null;
+            /** Dangersigns */
+            dangerSigns?: ("bleeding" | "convulsions" | "cord_prolapse" | "retained_placenta")[] | null;
+            /** Uterinetone */
+            uterineTone?: ("firm" | "soft") | null;
+            /** Bloodlossml */
+            bloodLossMl?: number | null;
+        };
+        /** ManualRiskRecord */
+        ManualRiskRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /** Code */
+            code: string;
+            /** Active */
+            active: boolean;
+            /**
+             * Detectedat
+             * Format: date-time
+             */
+            detectedAt: string;
+            /**
+             * Isdismissed
+             * @description Marks a dismissed suggestion
+             * @default false
+             */
+            isDismissed: boolean;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "manualRisk";
+        };
+        /** Newborn */
+        Newborn: {
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "live" | "stillborn";
+            /** Sex */
+            sex?: ("female" | "male" | "undetermined") | null;
+            /** Weightg */
+            weightG?: number | null;
+            /** Apgar1 */
+            apgar1?: number | null;
+            /** Apgar5 */
+            apgar5?: number | null;
+        };
+        /** Operation */
+        Operation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Type */
+            type: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /** Payload */
+            payload: {
+                [key: string]: unknown;
+            };
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** PatientRecord */
+        PatientRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Name */
+            name: string;
+            /** Nik */
+            nik: string;
+            /**
+             * Dob
+             * Format: date
+             */
+            dob: string;
+            /** Phone */
+            phone?: string | null;
+            /** Address */
+            address?: string | null;
+            /** Husbandname */
+            husbandName?: string | null;
+            /** Heightcm */
+            heightCm?: number | null;
+            /** Bloodtype */
+            bloodType?: ("A" | "B" | "AB" | "O") | null;
+            /**
+             * Archived
+             * @default false
+             */
+            archived: boolean;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "patient";
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+        };
+        /** PncFields */
+        PncFields: {
+            /** Bpsys */
+            bpSys?: number | null;
+            /** Bpdia */
+            bpDia?: number | null;
+            /** Pulsebpm */
+            pulseBpm?: number | null;
+            /** Temperaturec */
+            temperatureC?: number | null;
+            /** Pncvisit */
+            pncVisit?: ("KF1" | "KF2" | "KF3" | "KF4") | null;
+            /** Lochia */
+            lochia?: ("rubra" | "sanguinolenta" | "serosa" | "alba" | "purulenta") | null;
+            /** Involution */
+            involution?: ("normal" | "subinvolution") | null;
+            /** Breastfeeding */
+            breastfeeding?: ("exclusive" | "partial" | "none") | null;
+            /** Hbgdl */
+            hbGdl?: number | null;
+            /** Contraception */
+            contraception?: ("none" | "lactational" | "condom" | "pill" | "injection" | "implant" | "iud" | "sterilization") | null;
+            /** Dangersigns */
+            dangerSigns?: ("bleeding" | "foul_discharge" | "prolonged_fever" | "headache_or_blurred_vision" | "convulsions" | "swollen_painful_breast" | "persistent_low_mood")[] | null;
+        };
+        /** PncSessionContent */
+        PncSessionContent: {
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Date
+             * Format: date-time
+             * @description The clinical time; for INC, the admission time
+             */
+            date: string;
+            /** Notes */
+            notes?: string | null;
+            /**
+             * Voided
+             * @default false
+             */
+            voided: boolean;
+            /**
+             * Type
+             * @constant
+             */
+            type: "PNC";
+            fields: components["schemas"]["PncFields"];
+        };
+        /** PregnancyOutcome */
+        PregnancyOutcome: {
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "live_birth" | "stillbirth" | "miscarriage";
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Deliverymode */
+            deliveryMode?: ("spontaneous" | "vacuum" | "forceps" | "caesarean") | null;
+            /** Deliverylocation */
+            deliveryLocation?: ("hospital" | "puskesmas" | "clinic" | "pmb" | "home" | "other") | null;
+            /** Bloodlossml */
+            bloodLossMl?: number | null;
+            /** Newborns */
+            newborns?: components["schemas"]["Newborn"][] | null;
+        };
+        /** PregnancyRecord */
+        PregnancyRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Registeredon
+             * Format: date
+             */
+            registeredOn: string;
+            /** Gravida */
+            gravida: number;
+            /** Para */
+            para: number;
+            /** Abortus */
+            abortus: number;
+            /** Lmp */
+            lmp?: string | null;
+            /** Eddoverride */
+            eddOverride?: string | null;
+            /** Lastbirthdate */
+            lastBirthDate?: string | null;
+            /** Prepregnancyweightkg */
+            prePregnancyWeightKg?: number | null;
+            /**
+             * Haspreviouscaesarean
+             * @default false
+             */
+            hasPreviousCaesarean: boolean;
+            outcome?: components["schemas"]["PregnancyOutcome"] | null;
+            /** Closedon */
+            closedOn?: string | null;
+            /** Closurereason */
+            closureReason?: ("completed" | "maternal_death" | "transferred_out" | "lost_to_follow_up") | null;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "pregnancy";
+        };
+        /** RecordUpdate */
+        RecordUpdate: {
+            /** Changes */
+            changes: components["schemas"]["FieldChange"][];
+            /** Reason */
+            reason?: string | null;
+        };
+        /** ReferralRecord */
+        ReferralRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Referredat
+             * Format: date-time
+             */
+            referredAt: string;
+            /** Destination */
+            destination: string;
+            /** Reason */
+            reason: string;
+            /** Treatment */
+            treatment?: string | null;
+            /**
+             * Isrefused
+             * @default false
+             */
+            isRefused: boolean;
+            /** Returnedat */
+            returnedAt?: string | null;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "referral";
+        };
+        /** RejectedResult */
+        RejectedResult: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "rejected";
+            /**
+             * Id
+             * @description Null when the operation has no valid id
+             */
+            id: string | null;
+            /** Errors */
+            errors: components["schemas"]["FieldError"][];
+            /** Existingid */
+            existingId?: string | null;
+        };
+        /** SessionRecord */
+        SessionRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Date
+             * Format: date-time
+             * @description The clinical time; for INC, the admission time
+             */
+            date: string;
+            /** Notes */
+            notes?: string | null;
+            /**
+             * Voided
+             * @default false
+             */
+            voided: boolean;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "session";
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "ANC" | "INC" | "PNC";
+            /** Fields */
+            fields: components["schemas"]["AncFields"] | components["schemas"]["IncFields"] | components["schemas"]["PncFields"];
+            /** Amendments */
+            amendments: components["schemas"]["Amendment"][];
+        };
+        /** UploadRequest */
+        UploadRequest: {
+            /**
+             * Formatversion
+             * @constant
+             */
+            formatVersion: 1;
+            /** Operations */
+            operations: {
+                /**
+                 * Id
+                 * Format: uuid
+                 */
+                id: string;
+                /** Type */
+                type: string;
+                /**
+                 * Recordid
+                 * Format: uuid
+                 */
+                recordId: string;
+                /** Payload */
+                payload: {
+                    [key: string]: unknown;
+                };
+                /**
+                 * Createdat
+                 * Format: date-time
+                 */
+                createdAt: string;
+            }[];
+        };
+        /** UploadResponse */
+        UploadResponse: {
+            /** Results */
+            results: (components["schemas"]["AppliedResult"] | components["schemas"]["ConflictResult"] | components["schemas"]["RejectedResult"] | components["schemas"]["BlockedResult"])[];
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
+        };
+        /** VisitRecord */
+        VisitRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Dueat
+             * Format: date-time
+             */
+            dueAt: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "ANC" | "PNC" | "other";
+            /**
+             * Status
+             * @default planned
+             * @enum {string}
+             */
+            status: "planned" | "done" | "cancelled";
+            /** Sessionid */
+            sessionId?: string | null;
+            /**
+             * Reminder
+             * @default true
+             */
+            reminder: boolean;
+            /** Notes */
+            notes?: string | null;
+            /** Deletedat */
+            deletedAt?: string | null;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "visit";
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
         };
     };
     responses: never;
@@ -115,6 +1281,616 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    downloadRecords: {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DownloadResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    uploadOperations: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UploadRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    createPatient: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Name */
+                    name: string;
+                    /** Nik */
+                    nik: string;
+                    /**
+                     * Dob
+                     * Format: date
+                     */
+                    dob: string;
+                    /** Phone */
+                    phone?: string | null;
+                    /** Address */
+                    address?: string | null;
+                    /** Husbandname */
+                    husbandName?: string | null;
+                    /** Heightcm */
+                    heightCm?: number | null;
+                    /** Bloodtype */
+                    bloodType?: ("A" | "B" | "AB" | "O") | null;
+                    /**
+                     * Archived
+                     * @default false
+                     */
+                    archived?: boolean;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PatientRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updatePatient: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                patient_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PatientRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    createPregnancy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Patientid
+                     * Format: uuid
+                     */
+                    patientId: string;
+                    /**
+                     * Registeredon
+                     * Format: date
+                     */
+                    registeredOn: string;
+                    /** Gravida */
+                    gravida: number;
+                    /** Para */
+                    para: number;
+                    /** Abortus */
+                    abortus: number;
+                    /** Lmp */
+                    lmp?: string | null;
+                    /** Eddoverride */
+                    eddOverride?: string | null;
+                    /** Lastbirthdate */
+                    lastBirthDate?: string | null;
+                    /** Prepregnancyweightkg */
+                    prePregnancyWeightKg?: number | null;
+                    /**
+                     * Haspreviouscaesarean
+                     * @default false
+                     */
+                    hasPreviousCaesarean?: boolean;
+                    outcome?: components["schemas"]["PregnancyOutcome"] | null;
+                    /** Closedon */
+                    closedOn?: string | null;
+                    /** Closurereason */
+                    closureReason?: ("completed" | "maternal_death" | "transferred_out" | "lost_to_follow_up") | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PregnancyRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updatePregnancy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PregnancyRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    createSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AncSessionContent"] | components["schemas"]["IncSessionContent"] | components["schemas"]["PncSessionContent"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updateSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                session_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    createManualRisk: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Pregnancyid
+                     * Format: uuid
+                     */
+                    pregnancyId: string;
+                    /** Code */
+                    code: string;
+                    /** Active */
+                    active: boolean;
+                    /**
+                     * Detectedat
+                     * Format: date-time
+                     */
+                    detectedAt: string;
+                    /**
+                     * Isdismissed
+                     * @description Marks a dismissed suggestion
+                     * @default false
+                     */
+                    isDismissed?: boolean;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ManualRiskRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updateManualRisk: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                manual_risk_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ManualRiskRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    createVisit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Pregnancyid
+                     * Format: uuid
+                     */
+                    pregnancyId: string;
+                    /**
+                     * Dueat
+                     * Format: date-time
+                     */
+                    dueAt: string;
+                    /**
+                     * Kind
+                     * @enum {string}
+                     */
+                    kind: "ANC" | "PNC" | "other";
+                    /**
+                     * Status
+                     * @default planned
+                     * @enum {string}
+                     */
+                    status?: "planned" | "done" | "cancelled";
+                    /** Sessionid */
+                    sessionId?: string | null;
+                    /**
+                     * Reminder
+                     * @default true
+                     */
+                    reminder?: boolean;
+                    /** Notes */
+                    notes?: string | null;
+                    /** Deletedat */
+                    deletedAt?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updateVisit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    createReferral: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Pregnancyid
+                     * Format: uuid
+                     */
+                    pregnancyId: string;
+                    /**
+                     * Referredat
+                     * Format: date-time
+                     */
+                    referredAt: string;
+                    /** Destination */
+                    destination: string;
+                    /** Reason */
+                    reason: string;
+                    /** Treatment */
+                    treatment?: string | null;
+                    /**
+                     * Isrefused
+                     * @default false
+                     */
+                    isRefused?: boolean;
+                    /** Returnedat */
+                    returnedAt?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReferralRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updateReferral: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                referral_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RecordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReferralRecord"];
+                };
             };
             /** @description Client Error */
             "4XX": {
