@@ -8,10 +8,10 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
-from purnama.database import create_database_engine
+from purnama.database import create_database_engine, create_session_factory
 from purnama.errors import ErrorBody, register_error_handlers
+from purnama.messaging.broker import create_celery_app
 from purnama.routers import ROUTERS
 from purnama.settings import Settings
 
@@ -36,7 +36,7 @@ def create_app(settings: Settings) -> FastAPI:
         redoc_url=None,
     )
     app.state.settings = settings
-    app.state.session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    app.state.session_factory = create_session_factory(engine, create_celery_app(settings))
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(
         CORSMiddleware,

@@ -79,6 +79,11 @@ class InvalidFieldsError(ApiError):
         super().__init__("invalid_fields", "one or more fields are invalid", errors)
 
 
+class InvalidFieldError(InvalidFieldsError):
+    def __init__(self, field: str, code: str, message: str) -> None:
+        super().__init__(FieldError(field=field, code=code, message=message))
+
+
 class RateLimitError(ApiError):
     status = HTTPStatus.TOO_MANY_REQUESTS
 

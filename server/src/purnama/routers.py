@@ -1,5 +1,6 @@
 """Every router of the API. Importing this module also registers every model."""
 
+from purnama.accounts.router import router as accounts_router
 from purnama.auth.router import router as auth_router
 from purnama.consultations.router import router as consultations_router
 from purnama.ctg.router import router as ctg_router
@@ -16,6 +17,7 @@ from purnama.visits.router import router as visits_router
 ROUTERS = [
     health_router,
     auth_router,
+    accounts_router,
     facilities_router,
     sync_router,
     patients_router,

@@ -15,7 +15,11 @@ ALGORITHM = "HS256"
 
 
 def create_access_token(user: User, settings: Settings) -> str:
-    claims = {"sub": str(user.id), "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME}
+    claims = {
+        "sub": str(user.id),
+        "ver": user.token_version,
+        "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME,
+    }
     return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
 
 
@@ -26,6 +30,6 @@ async def authenticate_token(db: AsyncSession, token: str, settings: Settings) -
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "access token is invalid or expired") from error
     user = await db.get(User, UUID(claims["sub"]))
-    if user is None or not user.is_active:
+    if user is None or not user.is_active or user.token_version != claims["ver"]:
         raise UnauthorizedError("invalid_token", "access token is revoked")
     return user

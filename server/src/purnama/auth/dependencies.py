@@ -35,3 +35,12 @@ def require_role(*roles: str) -> Callable[[User], Awaitable[User]]:
 CurrentMidwife = Annotated[User, Depends(require_role("midwife"))]
 CurrentMember = Annotated[User, Depends(require_role("midwife", "admin"))]
 CurrentObstetrician = Annotated[User, Depends(require_role("obstetrician"))]
+
+
+async def get_current_manager(user: CurrentMember) -> User:
+    if not user.can_manage_facility:
+        raise ForbiddenError("forbidden", "canManageFacility must be true")
+    return user
+
+
+CurrentManager = Annotated[User, Depends(get_current_manager)]

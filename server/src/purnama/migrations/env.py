@@ -3,10 +3,9 @@
 import os
 
 from alembic import context
-from sqlalchemy import NullPool, create_engine
 
 import purnama.routers  # noqa: F401 (registers every model on Base.metadata)
-from purnama.database import Base, build_driver_url
+from purnama.database import Base, create_sync_engine
 
 
 def is_application_object(name: str | None, object_type: str, parent_names: object) -> bool:
@@ -15,7 +14,7 @@ def is_application_object(name: str | None, object_type: str, parent_names: obje
 
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
-with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+with create_sync_engine(database_url).connect() as connection:
     context.configure(
         connection=connection, target_metadata=Base.metadata, include_name=is_application_object
     )

@@ -1,0 +1,51 @@
+"""Start-up of a command. A failed check exits with one line that names the variable at fault."""
+
+import sys
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import TypeVar
+
+from pydantic import ValidationError
+from pydantic_settings import BaseSettings
+from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from purnama.database import (
+    begin_transaction,
+    create_database_engine,
+    create_session_factory,
+    create_sync_engine,
+)
+from purnama.messaging.broker import create_celery_app
+from purnama.settings import DatabaseSettings
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit(f"Invalid environment. {'; '.join(problems)}")
+
+
+def check_database_connection(database_url: str) -> None:
+    try:
+        create_sync_engine(database_url).connect().close()
+    except (ArgumentError, ValueError):
+        sys.exit("DATABASE_URL must have the form postgresql://user:password@host/database")
+    except DBAPIError as error:
+        sys.exit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}")
+
+
+@asynccontextmanager
+async def open_command_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSession]:
+    """Give a command the same transaction that a request has."""
+    engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine, create_celery_app(settings))
+    try:
+        async with begin_transaction(session_factory) as db:
+            yield db
+    finally:
+        await engine.dispose()
