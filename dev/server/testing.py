@@ -1,0 +1,105 @@
+"""The test entry: the real server on loopback, plus the /dev routes."""
+
+import logging
+from uuid import UUID, uuid4
+
+import typer
+import uvicorn
+from fastapi import APIRouter
+from sqlalchemy import Column, Integer, MetaData, Table, Text, select
+
+from dev.server.accounts import PASSWORD, create_facility, create_user
+from dev.server.environment import build_dev_settings, prepare_database
+from dev.server.gateways import create_fake_gateways
+from purnama.accounts.schemas import Language, Role
+from purnama.app import create_app
+from purnama.auth.destinations import is_email
+from purnama.auth.schemas import SignInResponse
+from purnama.auth.sign_ins import start_sign_in
+from purnama.database import Database, create_sync_engine
+from purnama.facilities.models import Facility
+from purnama.logs import configure_logging
+from purnama.phone_numbers import normalize_phone_number
+from purnama.schemas import ApiModel, Name
+from purnama.worker import run_worker
+
+cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
+router = APIRouter(prefix="/dev", include_in_schema=False)
+# Every test client has the address 127.0.0.1.
+settings = build_dev_settings(
+    bcrypt_rounds=4, failed_attempts_per_address=100_000, code_requests_per_address=100_000
+)
+engine = create_sync_engine(settings.database_url)
+delivered_messages = Table(
+    "dev_delivered_messages",
+    MetaData(),
+    Column("id", Integer, primary_key=True),
+    Column("to", Text),
+    Column("text", Text),
+)
+
+
+class AccountOptions(ApiModel):
+    role: Role = "midwife"
+    name: Name = "Ayu Lestari"
+    facility_id: UUID | None = None
+    language: Language = "id"
+
+
+class CreatedAccount(SignInResponse):
+    email: str
+    password: str
+
+
+@router.post("/accounts")
+async def create_account(options: AccountOptions, db: Database) -> CreatedAccount:
+    """Without `facilityId`, a midwife or an admin gets a new facility that she manages."""
+    if options.role == "obstetrician":
+        facility, is_manager = None, False
+    elif options.facility_id:
+        facility = await db.get_one(Facility, options.facility_id)
+        is_manager = options.role == "admin"
+    else:
+        facility, is_manager = await create_facility(db), True
+    user = await create_user(
+        db,
+        facility,
+        email=f"{uuid4().hex[:12]}@example.com",
+        can_manage_facility=is_manager,
+        **options.model_dump(include={"role", "name", "language"}),
+    )
+    sign_in = await start_sign_in(db, user, settings)
+    return CreatedAccount(**dict(sign_in), email=user.email, password=PASSWORD)
+
+
+@router.get("/messages")
+async def list_messages(to: str, db: Database) -> list[dict[str, object]]:
+    """The messages that the worker delivered to `to`, oldest first."""
+    destination = to.lower() if is_email(to) else normalize_phone_number(to)
+    rows = await db.execute(select(delivered_messages).filter_by(to=destination).order_by("id"))
+    return [dict(row) for row in rows.mappings()]
+
+
+def store_message(destination: str, text: str) -> None:
+    with engine.begin() as connection:
+        connection.execute(delivered_messages.insert().values(to=destination, text=text))
+
+
+@cli.command("serve")
+def serve_api(port: int) -> None:
+    """Create and migrate the database if necessary, then serve the API."""
+    prepare_database(settings)
+    delivered_messages.create(engine, checkfirst=True)
+    app = create_app(settings)
+    app.include_router(router)
+    uvicorn.run(app, host="127.0.0.1", port=port, log_config=None, timeout_keep_alive=75)
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    run_worker(settings, create_fake_gateways(store_message), has_beat=False)
+
+
+if __name__ == "__main__":
+    configure_logging(logging.WARNING)
+    cli()
