@@ -1,0 +1,79 @@
+// A reading is the values recorded at one clinical time: an ANC or PNC session, a labour
+// observation or a delivery. A measurement is one field of a reading.
+import { toTimestamp } from './calendarDates';
+
+/** Returns the sessions of `type` that are not voided, in the given order. */
+export function listValidSessions(sessions, type) {
+  return sessions.filter((session) => session.type === type && !session.voided);
+}
+
+function createReading(session, measuredAt, values) {
+  return { session, measuredAt, timestamp: Date.parse(measuredAt), values };
+}
+
+function compareReadings(first, second) {
+  return (
+    first.timestamp - second.timestamp ||
+    // NaN for a draft, which has no createdAt; the stable sort then keeps the given order.
+    Date.parse(first.session.createdAt) - Date.parse(second.session.createdAt) ||
+    0
+  );
+}
+
+/** Returns the clinical time of the values that stand directly in the `fields` of `session`. */
+export function getFieldsTime({ date, fields }) {
+  return fields.placentaDeliveredAt ?? fields.deliveredAt ?? date;
+}
+
+/** Returns `[{ session, measuredAt, timestamp, values }]`, oldest first, without voided sessions. */
+export function listReadings(sessions) {
+  const readings = [];
+  sessions.forEach((session) => {
+    if (session.voided) return;
+    readings.push(createReading(session, getFieldsTime(session), session.fields));
+    session.fields.observations?.forEach((observation) => {
+      readings.push(createReading(session, observation.observedAt, observation));
+    });
+  });
+  return readings.sort(compareReadings);
+}
+
+/** Returns `{ field, value, measuredAt, reading }` of the last reading with `field`, or null. */
+export function findLatestMeasurement(readings, field) {
+  for (let index = readings.length - 1; index >= 0; index -= 1) {
+    const reading = readings[index];
+    const value = reading.values[field];
+    if (value != null) return { field, value, measuredAt: reading.measuredAt, reading };
+  }
+  return null;
+}
+
+/**
+ * Returns the latest measurement of `field` up to the instant `before`, or null.
+ * `excludedId` is the id of the session or observation that the form edits.
+ */
+export function findPreviousMeasurement(sessions, field, { before, excludedId = null }) {
+  const readings = listReadings(sessions).filter(
+    ({ session, timestamp, values }) =>
+      timestamp <= toTimestamp(before) && (values.id ?? session.id) !== excludedId,
+  );
+  return findLatestMeasurement(readings, field);
+}
+
+/** Returns '150/95', '150' without `bpDia`, or null without `bpSys`. */
+export function joinBloodPressure({ bpSys, bpDia }) {
+  if (bpSys == null) return null;
+  return bpDia == null ? String(bpSys) : `${bpSys}/${bpDia}`;
+}
+
+/** Returns the `{ field, value }` to show. Either pressure becomes the field 'bp' with both. */
+export function toDisplayValue({ field, value, reading }) {
+  const isPressure = field === 'bpSys' || field === 'bpDia';
+  const pressure = isPressure ? joinBloodPressure(reading.values) : null;
+  return pressure ? { field: 'bp', value: pressure } : { field, value };
+}
+
+/** Returns the body mass index, or null without `weightKg` or `heightCm`. */
+export function getBmi(weightKg, heightCm) {
+  return weightKg == null || heightCm == null ? null : (weightKg * 10_000) / heightCm ** 2;
+}

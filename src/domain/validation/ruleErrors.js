@@ -1,0 +1,40 @@
+import { isEarlier, toCalendarDate } from '../calendarDates';
+import { getPregnancyStartDate } from '../gestation';
+import { listValidSessions } from '../measurements';
+
+/** Returns `{ field, code }` for each `[field, code, isViolated]` whose `isViolated` is truthy. */
+export function collectErrors(checks) {
+  return checks.filter(([, , isViolated]) => isViolated).map(([field, code]) => ({ field, code }));
+}
+
+/** Returns whether both instants are present and `instant` is the earlier one. */
+export function isPresentAndEarlier(instant, otherInstant) {
+  return instant != null && otherInstant != null && isEarlier(instant, otherInstant);
+}
+
+/** Returns whether the calendar `date` precedes EDD - 280 days. */
+export function isBeforePregnancy(date, pregnancy) {
+  const startDate = getPregnancyStartDate(pregnancy);
+  return startDate !== null && date < startDate;
+}
+
+/** Returns whether `instant` follows the pregnancy's `end`. An outcome is compared by date. */
+export function isAfterEnd(instant, end, timeZone) {
+  return end.deliveredAt
+    ? isEarlier(end.deliveredAt, instant)
+    : toCalendarDate(instant, timeZone) > end.endedOn;
+}
+
+/** Returns the errors on `field` if the pregnancy's end became `end`, which may be null. */
+export function findEndErrors(field, end, { sessions, timeZone }) {
+  const hasLaterAnc = listValidSessions(sessions, 'ANC').some(
+    ({ date }) => end && isAfterEnd(date, end, timeZone),
+  );
+  const hasEarlierPnc = listValidSessions(sessions, 'PNC').some(
+    ({ date }) => !end || isEarlier(date, end.endedAt),
+  );
+  return collectErrors([
+    [field, 'before_last_anc', hasLaterAnc],
+    [field, 'pnc_exists', hasEarlierPnc],
+  ]);
+}
