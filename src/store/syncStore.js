@@ -1,12 +1,8 @@
 import { create } from 'zustand';
 
+import { planMerge } from '../services/sync/duplicates';
 import { describeDiscardedRecords, groupPendingRecords } from '../services/sync/queueSummary';
-import {
-  planConflictResolution,
-  planDiscard,
-  planMerge,
-  planRetry,
-} from '../services/sync/resolutions';
+import { planConflictResolution, planDiscard, planRetry } from '../services/sync/resolutions';
 import { active, updateQueue } from './activeReplica';
 
 export const useSyncStore = create(() => ({
@@ -52,8 +48,7 @@ function updateFailedItem(itemId, planEntry) {
 
 export const retryItem = (itemId) => updateFailedItem(itemId, planRetry);
 
-export const discardItem = (itemId) =>
-  updateFailedItem(itemId, (item, replica) => planDiscard(replica, item));
+export const discardItem = (itemId) => updateFailedItem(itemId, planDiscard);
 
 /**
  * `choices` maps each conflicting field to `local` or `server`; one blood pressure field decides

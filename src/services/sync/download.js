@@ -1,5 +1,8 @@
 import { recoverFromNewEpoch, retryOrphanedItems } from './epochRecovery';
 
+/** Lets a started request leave, and the screen render, before a page occupies the thread. */
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+
 /** `onPage({ records, remainingCount, hasMore })` is called after each stored page. */
 export function createDownloader(replica, syncApi, onPage) {
   const { metadata } = replica;
@@ -38,6 +41,7 @@ export function createDownloader(replica, syncApi, onPage) {
         // The next request runs while this page is stored. Its rejection is handled by the await.
         const nextPage = syncApi.fetchPage(page.cursor);
         nextPage.catch(() => {});
+        await yieldToEventLoop();
         await storePage(page);
         page = await nextPage;
       }

@@ -1,5 +1,6 @@
 import { getAction, getRecordType } from '../records/operations';
-import { isDuplicate, listConflicts, listDiscardedItems } from './resolutions';
+import { isDuplicate } from './duplicates';
+import { listConflicts, listDiscardedItems } from './resolutions';
 
 /** `record` is null for an update whose record is not downloaded yet. */
 function describeRecord(replica, { operation }) {

@@ -10,6 +10,12 @@ import { clearFailure, getAction, listLineageIds, replaceOperation } from '../re
 /** The fields that say which record this is. A merge keeps the target's. */
 const IDENTITY_FIELDS = ['patientId', 'pregnancyId', 'type', 'nik', 'registeredOn'];
 
+/** Returns an update's changes. A create counts as an update whose every `previous` is null. */
+export function listChanges({ payload }) {
+  if (payload.changes) return payload.changes;
+  return diffContent({}, payload).filter(({ field }) => !IDENTITY_FIELDS.includes(field));
+}
+
 export const planRetry = (item) => ({ items: [clearFailure(item)] });
 
 /** Returns `item` and, when its record never reached the server, every item that depends on it. */
@@ -28,14 +34,14 @@ export function listDiscardedItems(replica, item) {
   return discardedItems;
 }
 
-export function planDiscard(replica, item) {
+export function planDiscard(item, replica) {
   return { removedIds: listDiscardedItems(replica, item).map(({ operation }) => operation.id) };
 }
 
 /** Returns the conflicting fields of `item` with both values. Blood pressure has both its fields. */
 export function listConflicts({ operation, failure }) {
   const serverValues = flattenContent(failure.serverContent);
-  return operation.payload.changes.flatMap(({ field, value }) => {
+  return listChanges(operation).flatMap(({ field, value }) => {
     const conflict = failure.conflicts.find((other) => getFieldGroup(field).includes(other.field));
     if (!conflict) return [];
     const { updatedBy, updatedAt } = conflict;
@@ -47,7 +53,7 @@ export function listConflicts({ operation, failure }) {
 export function planConflictResolution(item, choices, reason) {
   const { payload } = item.operation;
   const conflicts = listConflicts(item);
-  const chosenChanges = payload.changes.flatMap((change) => {
+  const chosenChanges = listChanges(item.operation).flatMap((change) => {
     const conflict = conflicts.find(({ field }) => field === change.field);
     if (!conflict) return change;
     const choice = choices[getFieldGroup(change.field).find((field) => choices[field])];
@@ -61,31 +67,5 @@ export function planConflictResolution(item, choices, reason) {
   return {
     items: changes.length > 0 ? [replaceOperation(item, 'update', update)] : [],
     removedIds: [item.operation.id],
-  };
-}
-
-/** Returns whether `item` is a create that the server refused because the record exists already. */
-export const isDuplicate = ({ operation, failure }) =>
-  Boolean(failure?.existingId) && getAction(operation) === 'create';
-
-/**
- * Replaces a duplicate create with a merge and an update whose every `previous` is null. The server
- * then fills the target's empty fields and reports the differing ones as conflicts.
- */
-export function planMerge(item) {
-  const { operation, failure } = item;
-  if (!isDuplicate(item)) throw new Error(`operation ${operation.id} is not a duplicate create`);
-  const changes = diffContent({}, operation.payload).filter(
-    ({ field }) => !IDENTITY_FIELDS.includes(field),
-  );
-  return {
-    items: [
-      {
-        ...replaceOperation(item, 'merge', { targetId: failure.existingId }),
-        index: item.index - 0.5,
-      },
-      replaceOperation(item, 'update', { changes }),
-    ],
-    removedIds: [operation.id],
   };
 }
