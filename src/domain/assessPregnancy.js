@@ -7,14 +7,14 @@ import { hasRedRisk, listActiveRisks } from './risks';
 import { createRuleContext } from './ruleContext';
 
 /**
- * Assesses `{ ...episode, now, timeZone }`; `referrals`, `ctgConclusions` and `visits` are optional.
+ * Assesses `episode` at `clock`; its `referrals`, `ctgConclusions` and `visits` are optional.
  * A risk is `{ code, source, severity, isSensitive, trigger, triggerValue, detectedAt, createdBy }`
  * with `trigger` as `{ field, value }`, null for a manual one. `nextAlertAt` is the instant at
  * which a stage limit of labour will raise an alert; nothing else changes within a local date.
  */
-export function assessPregnancy(input) {
-  const context = createRuleContext(input, { now: input.now, timeZone: input.timeZone });
-  const referrals = input.referrals ?? [];
+export function assessEpisode(episode, clock) {
+  const context = createRuleContext(episode, clock);
+  const referrals = episode.referrals ?? [];
   const risks = listActiveRisks(context);
   const kspr = scoreKspr(context, risks);
   const stageLimit = findStageLimit(context);
@@ -36,4 +36,9 @@ export function assessPregnancy(input) {
     nextAlertAt: stageLimit && !stageLimit.isReached ? stageLimit.limitAt : null,
     openReferral: findOpenReferral(referrals, context),
   };
+}
+
+/** `assessEpisode` with the records and the clock in one object. */
+export function assessPregnancy(input) {
+  return assessEpisode(input, { now: input.now, timeZone: input.timeZone });
 }

@@ -10,12 +10,12 @@ import { assessPregnancy } from './assessPregnancy';
 
 const outcome = { type: 'live_birth', date: '2027-01-09' };
 
-function assessEpisode(overrides, clock = buildClock()) {
+function assessOverrides(overrides, clock = buildClock()) {
   return assessPregnancy({ ...buildEpisode(overrides), ...clock });
 }
 
 function listRiskCodes(overrides) {
-  return assessEpisode(overrides).risks.map(({ code }) => code);
+  return assessOverrides(overrides).risks.map(({ code }) => code);
 }
 
 test.each(clinicalCases)('$name', ({ expected, now, ...input }) => {
@@ -67,7 +67,7 @@ describe.each([
 test('a null value matches no rule', () => {
   const sessions = [buildSession({ fields: { hbGdl: null, fhrBpm: null, dangerSigns: null } })];
 
-  expect(assessEpisode({ patient: { heightCm: null }, sessions })).toMatchObject({
+  expect(assessOverrides({ patient: { heightCm: null }, sessions })).toMatchObject({
     risks: [],
     alerts: [],
     ksprScore: 2,
@@ -77,7 +77,7 @@ test('a null value matches no rule', () => {
 test('a risk carries its trigger and the time of the measurement', () => {
   const session = buildSession({ fields: { bpSys: 130, bpDia: 95 } });
 
-  expect(assessEpisode({ sessions: [session] }).risks).toMatchObject([
+  expect(assessOverrides({ sessions: [session] }).risks).toMatchObject([
     { source: 'auto', severity: 'red', triggerValue: '130/95', detectedAt: session.date },
   ]);
 });
@@ -115,11 +115,13 @@ test('a manual factor is listed once while any of its records is active', () => 
 });
 
 test('closing freezes the gestational age', () => {
-  expect(assessEpisode({ pregnancy: { closedOn: '2026-09-09' } }).gaDays).toBe(100);
+  expect(assessOverrides({ pregnancy: { closedOn: '2026-09-09' } }).gaDays).toBe(100);
 });
 
 test('an ultrasound EDD keeps its date in Asia/Jayapura', () => {
   const clock = buildClock('2027-01-08T15:30:00Z', 'Asia/Jayapura');
 
-  expect(assessEpisode({ pregnancy: { eddOverride: '2027-02-25' } }, clock).edd).toBe('2027-02-25');
+  expect(assessOverrides({ pregnancy: { eddOverride: '2027-02-25' } }, clock).edd).toBe(
+    '2027-02-25',
+  );
 });

@@ -87,11 +87,15 @@ export function countDays(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
-/** Returns the completed months from `startDate` to `endDate`. */
+function isLastDayOfMonth(date) {
+  return date.slice(8) >= '28' && addDays(date, 1).endsWith('-01');
+}
+
+/** Returns the completed months from `startDate` to `endDate`. A month's last day completes it. */
 export function countCompletedMonths(startDate, endDate) {
   const yearCount = Number(endDate.slice(0, 4)) - Number(startDate.slice(0, 4));
   const monthCount = Number(endDate.slice(5, 7)) - Number(startDate.slice(5, 7));
-  const isLastMonthPartial = endDate.slice(8) < startDate.slice(8);
+  const isLastMonthPartial = endDate.slice(8) < startDate.slice(8) && !isLastDayOfMonth(endDate);
   return yearCount * 12 + monthCount - (isLastMonthPartial ? 1 : 0);
 }
 

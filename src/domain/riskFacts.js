@@ -63,12 +63,14 @@ export function readFact(context, fact) {
 /** Returns the measurements that meet one of `conditions` (`{ fact, operator, value }`). */
 export function matchConditions(context, conditions) {
   const matches = [];
-  conditions.forEach(({ fact, operator, value: threshold }) => {
+  // An indexed loop, because this runs about 20 times for every patient of a list.
+  for (let index = 0; index < conditions.length; index += 1) {
+    const { fact, operator, value: threshold } = conditions[index];
     const measurement = readFact(context, fact);
-    if (!measurement) return;
+    if (!measurement) continue;
     const value =
       fact === 'proteinuriaGrade' ? PROTEINURIA_GRADES[measurement.value] : measurement.value;
     if (OPERATORS[operator](value, threshold)) matches.push(measurement);
-  });
+  }
   return matches;
 }

@@ -14,11 +14,11 @@ function findOngoingLabour(sessions) {
 }
 
 /** Derives once what the risk, alert, KSPR and suggestion rules read from an episode. */
-export function createRuleContext(episode, { now, timeZone }) {
+export function createRuleContext(episode, clock) {
+  const { now, timeZone, today = toCalendarDate(now, timeZone) } = clock;
   const { patient, pregnancy, sessions } = episode;
   const labours = listValidSessions(sessions, 'INC');
   const end = getPregnancyEnd({ pregnancy, sessions: labours }, timeZone);
-  const today = toCalendarDate(now, timeZone);
   const referenceDate = end?.endedOn ?? pregnancy.closedOn ?? today;
   const readings = listReadings(sessions);
   return {

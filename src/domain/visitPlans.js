@@ -1,4 +1,4 @@
-import { assessPregnancy } from './assessPregnancy';
+import { assessEpisode } from './assessPregnancy';
 import { addDays, findLatest, isEarlier, toCalendarDate, toInstant } from './calendarDates';
 import { DOCTOR_REVIEW_GA_DAYS, getDateAtGaDays, getGaDays } from './gestation';
 import { listValidSessions } from './measurements';
@@ -31,7 +31,7 @@ function getAncIntervalDays(gaDays, risks) {
  */
 export function suggestNextAncVisit(episode, { now, timeZone }) {
   const { pregnancy, sessions } = episode;
-  const { status, gaDays, risks } = assessPregnancy({ ...episode, now, timeZone });
+  const { status, gaDays, risks } = assessEpisode(episode, { now, timeZone });
   if (status !== 'pregnant' || gaDays >= DOCTOR_REVIEW_GA_DAYS) return null;
   const lastSession = findLatest(listValidSessions(sessions, 'ANC'), 'date');
   const lastDate = toCalendarDate(lastSession?.date ?? now, timeZone);

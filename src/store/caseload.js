@@ -1,4 +1,4 @@
-import { assessPregnancy } from '../domain/assessPregnancy';
+import { assessEpisode } from '../domain/assessPregnancy';
 import { toTimestamp } from '../domain/calendarDates';
 
 const entryCache = new WeakMap();
@@ -17,8 +17,8 @@ function isCurrent(cached, { today, timeZone }, timestamp) {
 function getEntry(episode, clock, timestamp) {
   const cached = entryCache.get(episode);
   if (cached && isCurrent(cached, clock, timestamp)) return cached.entry;
-  const { now, today, timeZone } = clock;
-  const assessment = assessPregnancy({ ...episode, now, timeZone });
+  const { today, timeZone } = clock;
+  const assessment = assessEpisode(episode, clock);
   const entry = { episode, assessment };
   const validUntil = assessment.nextAlertAt ? toTimestamp(assessment.nextAlertAt) : Infinity;
   entryCache.set(episode, { entry, today, timeZone, validFrom: timestamp, validUntil });

@@ -1,7 +1,12 @@
 import { addDays, toCalendarDate } from '../calendarDates';
 import { EDD_GA_DAYS, getPregnancyStartDate } from '../gestation';
 import { getPregnancyEnd } from '../pregnancyStatus';
-import { collectErrors, findEndErrors, isBeforePregnancy } from './ruleErrors';
+import {
+  collectErrors,
+  findEndErrors,
+  findIntroducedErrors,
+  isBeforePregnancy,
+} from './ruleErrors';
 
 /** Returns the `[{ field, code }]` of saving `outcome`, or of removing it when it is null. */
 export function findOutcomeErrors(outcome, { episode: { pregnancy, sessions }, now, timeZone }) {
@@ -15,8 +20,7 @@ export function findOutcomeErrors(outcome, { episode: { pregnancy, sessions }, n
   ];
 }
 
-/** Returns the `[{ field, code }]` of a pregnancy's content. `episode` is absent for a new one. */
-export function findPregnancyErrors(pregnancy, { episode, now, timeZone }) {
+function checkPregnancy(pregnancy, { episode, now, timeZone }) {
   const { eddOverride, lastBirthDate, outcome } = pregnancy;
   const today = toCalendarDate(now, timeZone);
   const startDate = getPregnancyStartDate(pregnancy);
@@ -38,6 +42,12 @@ export function findPregnancyErrors(pregnancy, { episode, now, timeZone }) {
     ]),
     ...findOutcomeErrors(outcome, { episode: { pregnancy, sessions }, now, timeZone }),
   ];
+}
+
+/** Returns the `[{ field, code }]` of a pregnancy's content. `episode` is absent for a new one. */
+export function findPregnancyErrors(pregnancy, context) {
+  const stored = context.episode?.pregnancy;
+  return findIntroducedErrors(pregnancy, stored, (content) => checkPregnancy(content, context));
 }
 
 /** Returns the non-blocking `[{ field, code }]`: `gravida` is not `para + abortus + 1`. */

@@ -38,3 +38,28 @@ export function findEndErrors(field, end, { sessions, timeZone }) {
     [field, 'pnc_exists', hasEarlierPnc],
   ]);
 }
+
+/** Returns the value at a dotted `field` path, in which an array item is named by its id. */
+function readField(content, field) {
+  return (
+    field
+      .split('.')
+      .reduce(
+        (node, key) => (Array.isArray(node) ? node.find(({ id }) => id === key) : node?.[key]),
+        content,
+      ) ?? null
+  );
+}
+
+/**
+ * Returns the errors of `content` that the `stored` record does not have with the same value.
+ * Time or a redating can invalidate a stored value; it is refused only when it is edited.
+ */
+export function findIntroducedErrors(content, stored, findErrors) {
+  const storedErrors = stored ? findErrors(stored) : [];
+  return findErrors(content).filter(
+    ({ field, code }) =>
+      !storedErrors.some((error) => error.field === field && error.code === code) ||
+      readField(content, field) !== readField(stored, field),
+  );
+}

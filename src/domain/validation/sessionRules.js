@@ -1,8 +1,9 @@
 import { isEarlier, toCalendarDate } from '../calendarDates';
-import { findOpenLabour, getPregnancyEnd } from '../pregnancyStatus';
+import { getPregnancyEnd } from '../pregnancyStatus';
 import {
   collectErrors,
   findEndErrors,
+  findIntroducedErrors,
   isAfterEnd,
   isBeforePregnancy,
   isPresentAndEarlier,
@@ -72,13 +73,17 @@ function findDeliveryErrors({ date, fields }, now) {
   ]);
 }
 
-function findLabourErrors(session, { pregnancy, otherSessions, otherEnd, now, timeZone }) {
+/** An admission that ended without a delivery allows another; any other labour does not. */
+function isExclusiveLabour({ type, voided, fields }) {
+  return type === 'INC' && !voided && (!fields.disposition || fields.deliveredAt != null);
+}
+
+function findLabourErrors(session, { pregnancy, otherSessions, now, timeZone }) {
   const observations = session.fields.observations ?? [];
   const end = getPregnancyEnd({ pregnancy, sessions: [session, ...otherSessions] }, timeZone);
-  const isSecondOpenLabour = findOpenLabour([session]) && findOpenLabour(otherSessions);
-  const isSecondDelivery = session.fields.deliveredAt && otherEnd?.deliveredAt;
+  const isDuplicate = isExclusiveLabour(session) && otherSessions.some(isExclusiveLabour);
   return [
-    ...collectErrors([['type', 'duplicate', isSecondOpenLabour || isSecondDelivery]]),
+    ...collectErrors([['type', 'duplicate', isDuplicate]]),
     ...observations.flatMap((observation) => {
       const path = `fields.observations.${observation.id}`;
       const isDecrease = observations.some((other) => isDilationDecrease(other, observation));
@@ -100,6 +105,16 @@ function findDateErrors({ type, date }, { pregnancy, otherEnd, now, timeZone }) 
   ]);
 }
 
+function checkSession(session, context) {
+  const dateErrors = findDateErrors(session, context);
+  if (session.type === 'INC') return [...dateErrors, ...findLabourErrors(session, context)];
+  return [
+    ...dateErrors,
+    ...collectErrors([['fields', 'finding_required', !hasFinding(session.fields)]]),
+    ...findValueErrors(session.fields, 'fields.'),
+  ];
+}
+
 /**
  * Returns the `[{ field, code }]` of a session's content, with the field paths of the sync
  * protocol. `sessionId` (by default `session.id`) is the stored session that it replaces.
@@ -109,13 +124,8 @@ export function findSessionErrors(session, { episode, now, timeZone, sessionId =
   const otherSessions = episode.sessions.filter(({ id }) => id !== sessionId);
   const otherEnd = getPregnancyEnd({ pregnancy, sessions: otherSessions }, timeZone);
   const context = { pregnancy, otherSessions, otherEnd, now, timeZone };
-  const dateErrors = findDateErrors(session, context);
-  if (session.type === 'INC') return [...dateErrors, ...findLabourErrors(session, context)];
-  return [
-    ...dateErrors,
-    ...collectErrors([['fields', 'finding_required', !hasFinding(session.fields)]]),
-    ...findValueErrors(session.fields, 'fields.'),
-  ];
+  const stored = episode.sessions.find(({ id }) => id === sessionId);
+  return findIntroducedErrors(session, stored, (content) => checkSession(content, context));
 }
 
 /** Returns the `[{ field, code }]` of voiding the stored `session`. */

@@ -48,7 +48,7 @@ test.each([
 test.each([
   ['ANC', '08:00', []],
   ['ANC', '08:01', ['date after_delivery']],
-  ['INC', '08:01', ['date after_delivery']],
+  ['INC', '08:01', ['date after_delivery', 'type duplicate']],
   ['PNC', '07:59', ['date before_delivery']],
   ['PNC', '08:00', []],
 ])('after a delivery at 08:00, %s at %s gives %j', (type, time, expected) => {
@@ -116,4 +116,16 @@ test.each([
   const episode = buildEpisode({ sessions: [delivery, ...sessions] });
 
   expect(formatErrors(findVoidingErrors(delivery, { episode, ...clock }))).toEqual(expected);
+});
+
+test.each([
+  ['another field', { fields: { bpSys: 125 } }, []],
+  ['the date', { date: buildInstant('09:00', '2026-05-02') }, ['date before_pregnancy']],
+])('a date that redating invalidated is refused only when edited: %s', (_, change, expected) => {
+  const stored = buildSession({
+    date: buildInstant('09:00', '2026-05-01'),
+    fields: { bpSys: 120 },
+  });
+
+  expect(listErrors({ ...stored, ...change }, [stored])).toEqual(expected);
 });
