@@ -13,13 +13,12 @@ from dev.server.environment import build_dev_settings, prepare_database
 from dev.server.gateways import create_fake_gateways
 from purnama.accounts.schemas import Language, Role
 from purnama.app import create_app
-from purnama.auth.destinations import is_email
+from purnama.auth.destinations import normalize_destination
 from purnama.auth.schemas import SignInResponse
 from purnama.auth.sign_ins import start_sign_in
 from purnama.database import Database, create_sync_engine
 from purnama.facilities.models import Facility
 from purnama.logs import configure_logging
-from purnama.phone_numbers import normalize_phone_number
 from purnama.schemas import ApiModel, Name
 from purnama.worker import run_worker
 
@@ -75,7 +74,7 @@ async def create_account(options: AccountOptions, db: Database) -> CreatedAccoun
 @router.get("/messages")
 async def list_messages(to: str, db: Database) -> list[dict[str, object]]:
     """The messages that the worker delivered to `to`, oldest first."""
-    destination = to.lower() if is_email(to) else normalize_phone_number(to)
+    destination = normalize_destination(to)
     rows = await db.execute(select(delivered_messages).filter_by(to=destination).order_by("id"))
     return [dict(row) for row in rows.mappings()]
 

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
@@ -12,6 +13,7 @@ from pydantic.alias_generators import to_camel
 from purnama.database import create_database_engine, create_session_factory
 from purnama.errors import ErrorBody, register_error_handlers
 from purnama.messaging.broker import create_celery_app
+from purnama.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from purnama.routers import ROUTERS
 from purnama.settings import Settings
 
@@ -37,13 +39,17 @@ def create_app(settings: Settings) -> FastAPI:
     )
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine, create_celery_app(settings))
+    # The middleware added last runs first.
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(CorrelationIdMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.allowed_origins,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After"],
+        expose_headers=["Retry-After", "X-Request-ID"],
     )
     register_error_handlers(app)
     for router in ROUTERS:

@@ -6,6 +6,7 @@ from purnama.consultations.router import router as consultations_router
 from purnama.ctg.router import router as ctg_router
 from purnama.facilities.router import router as facilities_router
 from purnama.health.router import router as health_router
+from purnama.invitations.router import router as invitations_router
 from purnama.patients.router import router as patients_router
 from purnama.pregnancies.router import router as pregnancies_router
 from purnama.referrals.router import router as referrals_router
@@ -19,6 +20,7 @@ ROUTERS = [
     auth_router,
     accounts_router,
     facilities_router,
+    invitations_router,
     sync_router,
     patients_router,
     pregnancies_router,

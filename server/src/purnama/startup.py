@@ -5,6 +5,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import TypeVar
 
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
 from sqlalchemy.exc import ArgumentError, DBAPIError
@@ -16,7 +18,8 @@ from purnama.database import (
     create_session_factory,
     create_sync_engine,
 )
-from purnama.messaging.broker import create_celery_app
+from purnama.messaging.broker import create_broker_tables, create_celery_app
+from purnama.migrations.runner import build_alembic_config, migrate_database
 from purnama.settings import DatabaseSettings
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -37,6 +40,22 @@ def check_database_connection(database_url: str) -> None:
         sys.exit("DATABASE_URL must have the form postgresql://user:password@host/database")
     except DBAPIError as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}")
+
+
+def check_database_schema(database_url: str) -> None:
+    check_database_connection(database_url)
+    scripts = ScriptDirectory.from_config(build_alembic_config(database_url))
+    with create_sync_engine(database_url).connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    if revision != scripts.get_current_head():
+        sys.exit('DATABASE_URL does not have this version\'s schema; run "purnama migrate"')
+
+
+def upgrade_database(settings: DatabaseSettings) -> None:
+    check_database_connection(settings.database_url)
+    migrate_database(settings.database_url)
+    if not settings.redis_url:
+        create_broker_tables(settings)
 
 
 @asynccontextmanager

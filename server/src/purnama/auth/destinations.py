@@ -33,6 +33,11 @@ def is_email(destination: str) -> bool:
     return "@" in destination
 
 
+def normalize_destination(text: str) -> str:
+    field_name = "email" if is_email(text) else "phone"
+    return DestinationRequest.model_validate({field_name: text}).destination
+
+
 async def find_user(db: AsyncSession, destination: str) -> User | None:
     column = User.email if is_email(destination) else User.phone
     # Callers hold the lock on `destination`; a row loaded before they took it may be stale.

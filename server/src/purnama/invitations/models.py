@@ -13,7 +13,8 @@ class Invitation(Base):
     __tablename__ = "invitations"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # Null for an obstetrician.
+    # Both are null for an obstetrician, whom the operator invites.
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     facility_id: Mapped[UUID | None] = mapped_column(ForeignKey("facilities.id"), index=True)
     role: Mapped[str]
     destination: Mapped[str] = mapped_column(index=True)

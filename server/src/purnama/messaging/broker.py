@@ -20,3 +20,10 @@ def create_celery_app(settings: DatabaseSettings) -> Celery:
             broker_transport_options={**ENGINE_OPTIONS, "pool_size": 1},
         )
     return celery
+
+
+def create_broker_tables(settings: DatabaseSettings) -> None:
+    """Kombu creates them on first use, which is a race when several processes start together."""
+    celery = create_celery_app(settings)
+    with celery.connection_for_write() as connection:
+        connection.SimpleQueue(celery.conf.task_default_queue).close()

@@ -122,6 +122,7 @@ def create_message_tables() -> None:
     op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("created_by", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
         sa.Column("facility_id", sa.Uuid(), sa.ForeignKey("facilities.id"), index=True),
         sa.Column("role", sa.Text(), nullable=False),
         sa.Column("destination", sa.Text(), nullable=False, index=True),
