@@ -11,6 +11,7 @@ from pydantic import (
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
+    WrapValidator,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
@@ -45,6 +46,9 @@ def format_instant(instant: datetime) -> str:
     """Format as JavaScript's `toISOString` does, so that clients can compare instants as text."""
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
+
+# Passes raw JSON to a service that validates it. Unlike SkipValidation, it keeps the OpenAPI $ref.
+DEFER_VALIDATION = WrapValidator(lambda value, handler: value)
 
 Name = Annotated[
     str,

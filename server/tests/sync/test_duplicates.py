@@ -85,7 +85,7 @@ async def test_update_under_an_alias_changes_the_target(phone, patient):
 
 
 async def test_merged_labours_keep_the_observations_of_both(phone, pregnancy):
-    first, second = build_observation(fhrBpm=140), build_observation(fhrBpm=144)
+    first, second = build_observation(fhrBpm=140), build_observation("2027-01-02T14:00:00.000Z")
     labour = await phone.create_record("session", build_inc(pregnancy["id"], observations=[first]))
     content = build_inc(pregnancy["id"], observations=[second])
 

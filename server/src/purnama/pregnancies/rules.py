@@ -38,11 +38,11 @@ def find_pregnancy_violations(
     yield from find_future_dates(context, dates_by_field)
     if timeline.is_before(get_latest_date(context) + PREGNANCY_DURATION, pregnancy.edd_override):
         yield build_violation("eddOverride", "edd_out_of_range", "must be at most 280 days ahead")
-    start_date = timeline.start_date or pregnancy.registered_on
-    if pregnancy.last_birth_date and pregnancy.last_birth_date >= start_date:
+    last_birth_date, start_date = pregnancy.last_birth_date, timeline.start_date
+    if last_birth_date and start_date and last_birth_date >= start_date:
         yield build_violation("lastBirthDate", "birth_after_lmp", "must precede this pregnancy")
     yield from find_date_before_start(timeline, "outcome.date", outcome_date)
-    yield from find_end_before_anc(timeline, "outcome.date", outcome_date)
+    yield from find_end_before_anc(timeline, "outcome.date", timeline.end)
     yield from find_pnc_before_end(timeline, "outcome.date")
 
 

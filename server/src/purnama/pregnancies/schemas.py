@@ -42,3 +42,14 @@ class PregnancyContent(ApiModel):
 
 class PregnancyRecord(PregnancyContent, RecordMetadata):
     record_type: Literal["pregnancy"]
+
+
+class Gestation(ApiModel):
+    edd: CalendarDate | None
+    ga_days: int | None
+    category: GestationalCategory | None
+    status: PregnancyStatus
+
+
+class PregnancyView(PregnancyRecord, Gestation):
+    pass

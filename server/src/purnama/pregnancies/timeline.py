@@ -2,10 +2,15 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from purnama.pregnancies.schemas import GestationalCategory, PregnancyContent, PregnancyStatus
+from purnama.pregnancies.schemas import (
+    Gestation,
+    GestationalCategory,
+    PregnancyContent,
+    PregnancyStatus,
+)
 from purnama.sessions.schemas import IncSessionContent, SessionContent
 
 PREGNANCY_DURATION = timedelta(days=280)
@@ -58,6 +63,9 @@ class Timeline:
     def get_local_date(self, value: date) -> date:
         return value.astimezone(self.time_zone).date() if isinstance(value, datetime) else value
 
+    def get_day_start(self, local_date: date) -> datetime:
+        return datetime.combine(local_date, time.min, self.time_zone)
+
     def is_before(self, first: date | None, second: date | None) -> bool:
         """Compare two instants exactly and anything else by local date. None precedes nothing."""
         if first is None or second is None:
@@ -78,6 +86,11 @@ class Timeline:
         if self.start_date is None or reference_date < self.start_date:
             return None
         return (reference_date - self.start_date).days
+
+    def get_gestation(self, instant: datetime) -> Gestation:
+        ga_days = self.get_ga_days(instant)
+        category = get_gestational_category(ga_days)
+        return Gestation(edd=self.edd, ga_days=ga_days, category=category, status=self.status)
 
 
 def get_gestational_category(ga_days: int | None) -> GestationalCategory | None:

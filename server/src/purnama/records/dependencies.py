@@ -6,7 +6,6 @@ from typing import Annotated, TypeVar
 from uuid import UUID, uuid4
 
 from fastapi import Body, Depends
-from pydantic import SkipValidation
 
 from purnama.audit.service import record_audit_event
 from purnama.auth.dependencies import CurrentMidwife
@@ -17,11 +16,12 @@ from purnama.records.errors import RuleViolationError
 from purnama.records.models import Record
 from purnama.records.queries import get_record, list_related_records
 from purnama.records.schemas import RecordType, RecordUpdate
+from purnama.schemas import DEFER_VALIDATION
 
 ContentT = TypeVar("ContentT")
 
 # OpenAPI shows the schema, and the service validates it, so REST and sync report the same errors.
-ContentBody = Annotated[ContentT, SkipValidation, Body()]
+ContentBody = Annotated[ContentT, DEFER_VALIDATION, Body()]
 
 
 @dataclass
@@ -36,9 +36,10 @@ class RecordAccess:
         record_audit_event(self.db, f"{record_type}.read", self.user, record.id)
         return record
 
-    async def list_records(self, record_type: RecordType, pregnancy_id: UUID) -> Sequence[Record]:
-        pregnancy = await self.read_record("pregnancy", pregnancy_id)
-        return await list_related_records(self.db, pregnancy, record_type)
+    async def list_records(self, record_type: RecordType, parent_id: UUID) -> Sequence[Record]:
+        parent_type: RecordType = "patient" if record_type == "pregnancy" else "pregnancy"
+        parent = await self.read_record(parent_type, parent_id)
+        return await list_related_records(self.db, parent, record_type)
 
     async def create_record(self, record_type: RecordType, body: object) -> Record:
         if not isinstance(body, dict):

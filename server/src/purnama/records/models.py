@@ -20,6 +20,7 @@ class Record(Base):
         Index(
             "ix_records_patient_search",
             "facility_id",
+            "is_archived",
             "search_name",
             "id",
             "nik",
@@ -44,6 +45,10 @@ class Record(Base):
     created_at: Mapped[datetime]
     updated_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     updated_at: Mapped[datetime]
+    # Generated from a patient's content for the indexes; null for every other type.
+    is_archived: Mapped[bool | None] = mapped_column(
+        Computed("(content -> 'archived')::boolean", persisted=True)
+    )
     nik: Mapped[str | None] = mapped_column(Computed("content ->> 'nik'", persisted=True))
     search_name: Mapped[str | None] = mapped_column(
         Computed("lower(content ->> 'name')", persisted=True)

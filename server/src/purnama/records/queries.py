@@ -54,9 +54,9 @@ async def get_record(
 
 
 async def list_related_records(
-    db: AsyncSession, parent: Record, *record_types: RecordType
+    db: AsyncSession, parent: Record, record_type: RecordType
 ) -> Sequence[Record]:
     """Return the records of `parent`, a patient or a pregnancy, oldest first."""
     parent_column = Record.patient_id if parent.record_type == "patient" else Record.pregnancy_id
-    query = SELECT_RECORDS.where(parent_column == parent.id, Record.record_type.in_(record_types))
+    query = SELECT_RECORDS.where(parent_column == parent.id, Record.record_type == record_type)
     return (await db.scalars(query.order_by(Record.created_at, Record.id))).all()

@@ -11,6 +11,12 @@ from purnama.referrals.schemas import ReferralContent, ReferralRecord
 router = APIRouter(tags=["referrals"])
 
 
+@router.get("/pregnancies/{pregnancy_id}/referrals")
+async def list_referrals(pregnancy_id: UUID, records: Records) -> list[ReferralRecord]:
+    referrals = await records.list_records("referral", pregnancy_id)
+    return [build_view(ReferralRecord, referral) for referral in referrals]
+
+
 @router.post("/referrals", status_code=HTTPStatus.CREATED)
 async def create_referral(body: ContentBody[ReferralContent], records: Records) -> ReferralRecord:
     return build_view(ReferralRecord, await records.create_record("referral", body))

@@ -1,14 +1,35 @@
+from datetime import UTC, datetime
 from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
 
+from purnama.auth.dependencies import CurrentUser
 from purnama.records.dependencies import ContentBody, Records
 from purnama.records.schemas import RecordUpdate
 from purnama.records.serialization import build_view
-from purnama.risks.schemas import ManualRiskContent, ManualRiskRecord
+from purnama.risks.assessment import assess_pregnancy, load_episode
+from purnama.risks.catalogue import CATALOGUE, RiskCatalogue
+from purnama.risks.schemas import Assessment, ManualRiskContent, ManualRiskRecord
 
 router = APIRouter(tags=["risks"])
+
+
+@router.get("/risk-factors")
+async def get_risk_catalogue(user: CurrentUser) -> RiskCatalogue:
+    return CATALOGUE
+
+
+@router.get("/pregnancies/{pregnancy_id}/risks")
+async def get_pregnancy_risks(pregnancy_id: UUID, records: Records) -> Assessment:
+    pregnancy = await records.read_record("pregnancy", pregnancy_id)
+    return assess_pregnancy(await load_episode(records.db, pregnancy), datetime.now(UTC))
+
+
+@router.get("/pregnancies/{pregnancy_id}/manual-risks")
+async def list_manual_risks(pregnancy_id: UUID, records: Records) -> list[ManualRiskRecord]:
+    risks = await records.list_records("manualRisk", pregnancy_id)
+    return [build_view(ManualRiskRecord, risk) for risk in risks]
 
 
 @router.post("/manual-risks", status_code=HTTPStatus.CREATED)

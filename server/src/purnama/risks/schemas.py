@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from purnama.pregnancies.schemas import Gestation
 from purnama.records.schemas import RecordMetadata
 from purnama.schemas import ApiModel, Instant
 
@@ -19,3 +20,15 @@ class ManualRiskContent(ApiModel):
 
 class ManualRiskRecord(ManualRiskContent, RecordMetadata):
     record_type: Literal["manualRisk"]
+
+
+class ActiveRisk(ApiModel):
+    code: str
+    source: Literal["auto", "manual"]
+    trigger_value: str | None
+    detected_at: Instant
+
+
+class Assessment(Gestation):
+    risks: list[ActiveRisk]
+    is_high_risk: bool

@@ -1,7 +1,7 @@
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from purnama.records.schemas import Amendment, RecordMetadata
 from purnama.schemas import ApiModel, FreeText, Instant
@@ -73,8 +73,17 @@ class LabourObservation(VitalSigns, FetalFindings):
     blood_loss_ml: Annotated[BloodLossMl, Field(description="Total since the birth")] | None = None
 
 
+def sort_observations(observations: list[LabourObservation]) -> list[LabourObservation]:
+    return sorted(observations, key=lambda observation: (observation.observed_at, observation.id))
+
+
+Observations = Annotated[
+    list[LabourObservation], Field(max_length=300), AfterValidator(sort_observations)
+]
+
+
 class IncFields(ApiModel):
-    observations: Annotated[list[LabourObservation], Field(max_length=300)] | None = None
+    observations: Observations | None = None
     delivered_at: Instant | None = None
     delivery_mode: DeliveryMode | None = None
     placenta_delivered_at: Instant | None = None
@@ -133,6 +142,10 @@ class SessionRecord(BaseSessionContent, RecordMetadata):
     type: Literal["ANC", "INC", "PNC"]
     fields: AncFields | IncFields | PncFields
     amendments: list[Amendment]
+
+
+class SessionView(SessionRecord):
+    ga_days: int | None = Field(description="At the session's date, from the current EDD")
 
 
 def parse_session(content: dict[str, Any]) -> SessionContent:

@@ -1,7 +1,7 @@
 from typing import Annotated, Any, Literal, cast
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import Field
 
 from purnama.errors import FieldError
 from purnama.patients.schemas import PatientRecord
@@ -10,7 +10,7 @@ from purnama.records.definitions import DEFINITIONS
 from purnama.records.schemas import CtgConclusionRecord, FieldConflict, RecordType
 from purnama.referrals.schemas import ReferralRecord
 from purnama.risks.schemas import ManualRiskRecord
-from purnama.schemas import ApiModel, Instant
+from purnama.schemas import DEFER_VALIDATION, ApiModel, Instant
 from purnama.sessions.schemas import SessionRecord
 from purnama.visits.schemas import VisitRecord
 
@@ -46,7 +46,9 @@ class Operation(ApiModel):
 class UploadRequest(ApiModel):
     format_version: Literal[1]
     # Each operation is validated separately, so that a malformed one does not fail the batch.
-    operations: Annotated[list[SkipValidation[Operation]], Field(max_length=MAX_OPERATION_COUNT)]
+    operations: Annotated[
+        list[Annotated[Operation, DEFER_VALIDATION]], Field(max_length=MAX_OPERATION_COUNT)
+    ]
 
 
 class AppliedResult(ApiModel):

@@ -25,6 +25,11 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_by", sa.Uuid(), sa.ForeignKey("users.id"), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "is_archived",
+            sa.Boolean(),
+            sa.Computed("(content -> 'archived')::boolean", persisted=True),
+        ),
         sa.Column("nik", sa.Text(), sa.Computed("content ->> 'nik'", persisted=True)),
         sa.Column(
             "search_name", sa.Text(), sa.Computed("lower(content ->> 'name')", persisted=True)
@@ -41,7 +46,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_records_patient_search",
         "records",
-        ["facility_id", "search_name", "id", "nik"],
+        ["facility_id", "is_archived", "search_name", "id", "nik"],
         postgresql_where=sa.text("search_name IS NOT NULL"),
     )
     op.create_table(
