@@ -370,6 +370,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/patients/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Search Patients
+         * @description The query is in the body, because URLs are logged and must hold no patient data.
+         */
+        post: operations["searchPatients"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/patients": {
         parameters: {
             query?: never;
@@ -394,7 +414,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get Patient */
+        get: operations["getPatient"];
         put?: never;
         post?: never;
         delete?: never;
@@ -402,6 +423,40 @@ export interface paths {
         head?: never;
         /** Update Patient */
         patch: operations["updatePatient"];
+        trace?: never;
+    };
+    "/patients/{patient_id}/owner": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Patient Owner */
+        put: operations["updatePatientOwner"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/patients/{patient_id}/pregnancies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Pregnancies */
+        get: operations["listPregnancies"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/pregnancies": {
@@ -428,7 +483,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get Pregnancy */
+        get: operations["getPregnancy"];
         put?: never;
         post?: never;
         delete?: never;
@@ -436,6 +492,23 @@ export interface paths {
         head?: never;
         /** Update Pregnancy */
         patch: operations["updatePregnancy"];
+        trace?: never;
+    };
+    "/pregnancies/{pregnancy_id}/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Sessions */
+        get: operations["listSessions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/sessions": {
@@ -462,7 +535,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get Session */
+        get: operations["getSession"];
         put?: never;
         post?: never;
         delete?: never;
@@ -470,6 +544,57 @@ export interface paths {
         head?: never;
         /** Update Session */
         patch: operations["updateSession"];
+        trace?: never;
+    };
+    "/risk-factors": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Risk Catalogue */
+        get: operations["getRiskCatalogue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pregnancies/{pregnancy_id}/risks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Pregnancy Risks */
+        get: operations["getPregnancyRisks"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pregnancies/{pregnancy_id}/manual-risks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Manual Risks */
+        get: operations["listManualRisks"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/manual-risks": {
@@ -506,6 +631,23 @@ export interface paths {
         patch: operations["updateManualRisk"];
         trace?: never;
     };
+    "/pregnancies/{pregnancy_id}/visits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Visits */
+        get: operations["listVisits"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/visits": {
         parameters: {
             query?: never;
@@ -530,14 +672,36 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Get Visit */
+        get: operations["getVisit"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete Visit
+         * @description Set `deletedAt` on a planned visit. The row remains, so that the deletion syncs.
+         */
+        delete: operations["deleteVisit"];
+        options?: never;
+        head?: never;
+        /** Update Visit */
+        patch: operations["updateVisit"];
+        trace?: never;
+    };
+    "/pregnancies/{pregnancy_id}/referrals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Referrals */
+        get: operations["listReferrals"];
         put?: never;
         post?: never;
         delete?: never;
         options?: never;
         head?: never;
-        /** Update Visit */
-        patch: operations["updateVisit"];
+        patch?: never;
         trace?: never;
     };
     "/referrals": {
@@ -584,6 +748,23 @@ export interface components {
             facility: components["schemas"]["FacilityResponse"] | null;
             /** Members */
             members: components["schemas"]["Member"][];
+        };
+        /** ActiveRisk */
+        ActiveRisk: {
+            /** Code */
+            code: string;
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "auto" | "manual";
+            /** Triggervalue */
+            triggerValue: string | null;
+            /**
+             * Detectedat
+             * Format: date-time
+             */
+            detectedAt: string;
         };
         /** Amendment */
         Amendment: {
@@ -695,6 +876,24 @@ export interface components {
             id: string;
             /** Record */
             record: components["schemas"]["PatientRecord"] | components["schemas"]["PregnancyRecord"] | components["schemas"]["SessionRecord"] | components["schemas"]["ManualRiskRecord"] | components["schemas"]["VisitRecord"] | components["schemas"]["ReferralRecord"] | components["schemas"]["CtgConclusionRecord"];
+        };
+        /** Assessment */
+        Assessment: {
+            /** Edd */
+            edd: string | null;
+            /** Gadays */
+            gaDays: number | null;
+            /** Category */
+            category: ("preterm" | "term" | "serotinus") | null;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "pregnant" | "intrapartum" | "postnatal" | "closed";
+            /** Risks */
+            risks: components["schemas"]["ActiveRisk"][];
+            /** Ishighrisk */
+            isHighRisk: boolean;
         };
         /** BlockedResult */
         BlockedResult: {
@@ -990,6 +1189,13 @@ export interface components {
              */
             expiresAt: string;
         };
+        /** KsprItem */
+        KsprItem: {
+            /** Itemcode */
+            itemCode: string;
+            /** Score */
+            score: number;
+        };
         /** LabourObservation */
         LabourObservation: {
             /** Fhrbpm */
@@ -1048,6 +1254,32 @@ export interface components {
             email: string;
             /** Password */
             password: string;
+        };
+        /**
+         * ManualRiskContent
+         * @description One period of a manual factor. The factor is active while any of its records is active.
+         */
+        ManualRiskContent: {
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /** Code */
+            code: string;
+            /** Active */
+            active: boolean;
+            /**
+             * Detectedat
+             * Format: date-time
+             */
+            detectedAt: string;
+            /**
+             * Isdismissed
+             * @description Marks a dismissed suggestion
+             * @default false
+             */
+            isDismissed: boolean;
         };
         /** ManualRiskRecord */
         ManualRiskRecord: {
@@ -1183,6 +1415,14 @@ export interface components {
              */
             createdAt: string;
         };
+        /** OwnerUpdate */
+        OwnerUpdate: {
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+        };
         /** PasswordChangeRequest */
         PasswordChangeRequest: {
             /** Currentpassword */
@@ -1215,6 +1455,72 @@ export interface components {
              * @enum {string}
              */
             language: "id" | "en";
+        };
+        /** PatientContent */
+        PatientContent: {
+            /** Name */
+            name: string;
+            /** Nik */
+            nik: string;
+            /**
+             * Dob
+             * Format: date
+             */
+            dob: string;
+            /** Phone */
+            phone?: string | null;
+            /** Address */
+            address?: string | null;
+            /** Husbandname */
+            husbandName?: string | null;
+            /** Heightcm */
+            heightCm?: number | null;
+            /** Bloodtype */
+            bloodType?: ("A" | "B" | "AB" | "O") | null;
+            /**
+             * Archived
+             * @default false
+             */
+            archived: boolean;
+        };
+        /**
+         * PatientListItem
+         * @description Identity and ownership. An admin reads it, so it holds no clinical data.
+         */
+        PatientListItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Nik */
+            nik: string;
+            /**
+             * Dob
+             * Format: date
+             */
+            dob: string;
+            /** Archived */
+            archived: boolean;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Ownername */
+            ownerName: string;
+        };
+        /** PatientPage */
+        PatientPage: {
+            /** Patients */
+            patients: components["schemas"]["PatientListItem"][];
+            /**
+             * Nextoffset
+             * @description Null on the last page
+             */
+            nextOffset: number | null;
         };
         /** PatientRecord */
         PatientRecord: {
@@ -1285,6 +1591,29 @@ export interface components {
              */
             ownerId: string;
         };
+        /** PatientSearch */
+        PatientSearch: {
+            /**
+             * Query
+             * @default
+             */
+            query: string;
+            /**
+             * Archived
+             * @default false
+             */
+            archived: boolean;
+            /**
+             * Offset
+             * @default 0
+             */
+            offset: number;
+            /**
+             * Limit
+             * @default 50
+             */
+            limit: number;
+        };
         /** PncFields */
         PncFields: {
             /** Bpsys */
@@ -1336,6 +1665,43 @@ export interface components {
              */
             type: "PNC";
             fields: components["schemas"]["PncFields"];
+        };
+        /** PregnancyContent */
+        PregnancyContent: {
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /**
+             * Registeredon
+             * Format: date
+             */
+            registeredOn: string;
+            /** Gravida */
+            gravida: number;
+            /** Para */
+            para: number;
+            /** Abortus */
+            abortus: number;
+            /** Lmp */
+            lmp?: string | null;
+            /** Eddoverride */
+            eddOverride?: string | null;
+            /** Lastbirthdate */
+            lastBirthDate?: string | null;
+            /** Prepregnancyweightkg */
+            prePregnancyWeightKg?: number | null;
+            /**
+             * Haspreviouscaesarean
+             * @default false
+             */
+            hasPreviousCaesarean: boolean;
+            outcome?: components["schemas"]["PregnancyOutcome"] | null;
+            /** Closedon */
+            closedOn?: string | null;
+            /** Closurereason */
+            closureReason?: ("completed" | "maternal_death" | "transferred_out" | "lost_to_follow_up") | null;
         };
         /** PregnancyOutcome */
         PregnancyOutcome: {
@@ -1427,6 +1793,86 @@ export interface components {
              */
             recordType: "pregnancy";
         };
+        /** PregnancyView */
+        PregnancyView: {
+            /** Edd */
+            edd: string | null;
+            /** Gadays */
+            gaDays: number | null;
+            /** Category */
+            category: ("preterm" | "term" | "serotinus") | null;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "pregnant" | "intrapartum" | "postnatal" | "closed";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Registeredon
+             * Format: date
+             */
+            registeredOn: string;
+            /** Gravida */
+            gravida: number;
+            /** Para */
+            para: number;
+            /** Abortus */
+            abortus: number;
+            /** Lmp */
+            lmp?: string | null;
+            /** Eddoverride */
+            eddOverride?: string | null;
+            /** Lastbirthdate */
+            lastBirthDate?: string | null;
+            /** Prepregnancyweightkg */
+            prePregnancyWeightKg?: number | null;
+            /**
+             * Haspreviouscaesarean
+             * @default false
+             */
+            hasPreviousCaesarean: boolean;
+            outcome?: components["schemas"]["PregnancyOutcome"] | null;
+            /** Closedon */
+            closedOn?: string | null;
+            /** Closurereason */
+            closureReason?: ("completed" | "maternal_death" | "transferred_out" | "lost_to_follow_up") | null;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "pregnancy";
+        };
         /**
          * ProfileUpdate
          * @description An absent or null field keeps its value.
@@ -1447,6 +1893,32 @@ export interface components {
             changes: components["schemas"]["FieldChange"][];
             /** Reason */
             reason?: string | null;
+        };
+        /** ReferralContent */
+        ReferralContent: {
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Referredat
+             * Format: date-time
+             */
+            referredAt: string;
+            /** Destination */
+            destination: string;
+            /** Reason */
+            reason: string;
+            /** Treatment */
+            treatment?: string | null;
+            /**
+             * Isrefused
+             * @default false
+             */
+            isRefused: boolean;
+            /** Returnedat */
+            returnedAt?: string | null;
         };
         /** ReferralRecord */
         ReferralRecord: {
@@ -1572,6 +2044,72 @@ export interface components {
             /** Existingid */
             existingId?: string | null;
         };
+        /** RiskCatalogue */
+        RiskCatalogue: {
+            /** Groups */
+            groups: components["schemas"]["RiskGroup"][];
+            /** Factors */
+            factors: components["schemas"]["RiskFactor"][];
+        };
+        /** RiskCondition */
+        RiskCondition: {
+            /** Fact */
+            fact: string;
+            /**
+             * Operator
+             * @enum {string}
+             */
+            operator: "<" | ">" | ">=" | "==";
+            /** Value */
+            value: boolean | number;
+        };
+        /**
+         * RiskFactor
+         * @description An auto factor is active when any condition of its `rule` holds.
+         */
+        RiskFactor: {
+            /** Code */
+            code: string;
+            /** Group */
+            group: string;
+            label: components["schemas"]["RiskLabel"];
+            /** Auto */
+            auto: boolean;
+            /**
+             * Rule
+             * @default []
+             */
+            rule: components["schemas"]["RiskCondition"][];
+            kspr?: components["schemas"]["KsprItem"] | null;
+            /**
+             * Sensitive
+             * @default false
+             */
+            sensitive: boolean;
+            /**
+             * Endswithpregnancy
+             * @default false
+             */
+            endsWithPregnancy: boolean;
+        };
+        /** RiskGroup */
+        RiskGroup: {
+            /** Code */
+            code: string;
+            /**
+             * Severity
+             * @enum {string}
+             */
+            severity: "red" | "amber";
+            label: components["schemas"]["RiskLabel"];
+        };
+        /** RiskLabel */
+        RiskLabel: {
+            /** Id */
+            id: string;
+            /** En */
+            en: string;
+        };
         /** SessionRecord */
         SessionRecord: {
             /**
@@ -1639,6 +2177,78 @@ export interface components {
             /** Amendments */
             amendments: components["schemas"]["Amendment"][];
         };
+        /** SessionView */
+        SessionView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Date
+             * Format: date-time
+             * @description The clinical time; for INC, the admission time
+             */
+            date: string;
+            /** Notes */
+            notes?: string | null;
+            /**
+             * Voided
+             * @default false
+             */
+            voided: boolean;
+            /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "session";
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "ANC" | "INC" | "PNC";
+            /** Fields */
+            fields: components["schemas"]["AncFields"] | components["schemas"]["IncFields"] | components["schemas"]["PncFields"];
+            /** Amendments */
+            amendments: components["schemas"]["Amendment"][];
+            /**
+             * Gadays
+             * @description At the session's date, from the current EDD
+             */
+            gaDays: number | null;
+        };
         /** SignInCodeRequest */
         SignInCodeRequest: {
             /** Phone */
@@ -1666,29 +2276,7 @@ export interface components {
              */
             formatVersion: 1;
             /** Operations */
-            operations: {
-                /**
-                 * Id
-                 * Format: uuid
-                 */
-                id: string;
-                /** Type */
-                type: string;
-                /**
-                 * Recordid
-                 * Format: uuid
-                 */
-                recordId: string;
-                /** Payload */
-                payload: {
-                    [key: string]: unknown;
-                };
-                /**
-                 * Createdat
-                 * Format: date-time
-                 */
-                createdAt: string;
-            }[];
+            operations: components["schemas"]["Operation"][];
         };
         /** UploadResponse */
         UploadResponse: {
@@ -1764,6 +2352,41 @@ export interface components {
             /** Resendafterseconds */
             resendAfterSeconds: number;
         };
+        /** VisitContent */
+        VisitContent: {
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Dueat
+             * Format: date-time
+             */
+            dueAt: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "ANC" | "PNC" | "other";
+            /** Sessionid */
+            sessionId?: string | null;
+            /**
+             * Reminder
+             * @default true
+             */
+            reminder: boolean;
+            /** Notes */
+            notes?: string | null;
+            /** Deletedat */
+            deletedAt?: string | null;
+            /**
+             * Status
+             * @default planned
+             * @enum {string}
+             */
+            status: "planned" | "done" | "cancelled";
+        };
         /** VisitRecord */
         VisitRecord: {
             /**
@@ -1799,6 +2422,16 @@ export interface components {
              */
             updatedAt: string;
             /**
+             * Recordtype
+             * @constant
+             */
+            recordType: "visit";
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /**
              * Pregnancyid
              * Format: uuid
              */
@@ -1813,12 +2446,6 @@ export interface components {
              * @enum {string}
              */
             kind: "ANC" | "PNC" | "other";
-            /**
-             * Status
-             * @default planned
-             * @enum {string}
-             */
-            status: "planned" | "done" | "cancelled";
             /** Sessionid */
             sessionId?: string | null;
             /**
@@ -1831,6 +2458,47 @@ export interface components {
             /** Deletedat */
             deletedAt?: string | null;
             /**
+             * Status
+             * @default planned
+             * @enum {string}
+             */
+            status: "planned" | "done" | "cancelled";
+        };
+        /** VisitView */
+        VisitView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Createdby
+             * Format: uuid
+             */
+            createdBy: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedby
+             * Format: uuid
+             */
+            updatedBy: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
              * Recordtype
              * @constant
              */
@@ -1840,6 +2508,37 @@ export interface components {
              * Format: uuid
              */
             ownerId: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            /**
+             * Dueat
+             * Format: date-time
+             */
+            dueAt: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "ANC" | "PNC" | "other";
+            /** Sessionid */
+            sessionId?: string | null;
+            /**
+             * Reminder
+             * @default true
+             */
+            reminder: boolean;
+            /** Notes */
+            notes?: string | null;
+            /** Deletedat */
+            deletedAt?: string | null;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "planned" | "done" | "cancelled" | "missed";
         };
     };
     responses: never;
@@ -2573,6 +3272,39 @@ export interface operations {
             };
         };
     };
+    searchPatients: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PatientSearch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PatientPage"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     createPatient: {
         parameters: {
             query?: never;
@@ -2582,37 +3314,43 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": {
-                    /** Name */
-                    name: string;
-                    /** Nik */
-                    nik: string;
-                    /**
-                     * Dob
-                     * Format: date
-                     */
-                    dob: string;
-                    /** Phone */
-                    phone?: string | null;
-                    /** Address */
-                    address?: string | null;
-                    /** Husbandname */
-                    husbandName?: string | null;
-                    /** Heightcm */
-                    heightCm?: number | null;
-                    /** Bloodtype */
-                    bloodType?: ("A" | "B" | "AB" | "O") | null;
-                    /**
-                     * Archived
-                     * @default false
-                     */
-                    archived?: boolean;
-                };
+                "application/json": components["schemas"]["PatientContent"];
             };
         };
         responses: {
             /** @description Successful Response */
             201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PatientRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getPatient: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                patient_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
                 headers: {
                     [name: string]: unknown;
                 };
@@ -2666,6 +3404,72 @@ export interface operations {
             };
         };
     };
+    updatePatientOwner: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                patient_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OwnerUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PatientListItem"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listPregnancies: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                patient_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PregnancyView"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     createPregnancy: {
         parameters: {
             query?: never;
@@ -2675,42 +3479,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": {
-                    /**
-                     * Patientid
-                     * Format: uuid
-                     */
-                    patientId: string;
-                    /**
-                     * Registeredon
-                     * Format: date
-                     */
-                    registeredOn: string;
-                    /** Gravida */
-                    gravida: number;
-                    /** Para */
-                    para: number;
-                    /** Abortus */
-                    abortus: number;
-                    /** Lmp */
-                    lmp?: string | null;
-                    /** Eddoverride */
-                    eddOverride?: string | null;
-                    /** Lastbirthdate */
-                    lastBirthDate?: string | null;
-                    /** Prepregnancyweightkg */
-                    prePregnancyWeightKg?: number | null;
-                    /**
-                     * Haspreviouscaesarean
-                     * @default false
-                     */
-                    hasPreviousCaesarean?: boolean;
-                    outcome?: components["schemas"]["PregnancyOutcome"] | null;
-                    /** Closedon */
-                    closedOn?: string | null;
-                    /** Closurereason */
-                    closureReason?: ("completed" | "maternal_death" | "transferred_out" | "lost_to_follow_up") | null;
-                };
+                "application/json": components["schemas"]["PregnancyContent"];
             };
         };
         responses: {
@@ -2720,7 +3489,38 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["PregnancyRecord"];
+                    "application/json": components["schemas"]["PregnancyView"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getPregnancy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PregnancyView"];
                 };
             };
             /** @description Client Error */
@@ -2755,7 +3555,38 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["PregnancyRecord"];
+                    "application/json": components["schemas"]["PregnancyView"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listSessions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionView"][];
                 };
             };
             /** @description Client Error */
@@ -2788,7 +3619,38 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["SessionRecord"];
+                    "application/json": components["schemas"]["SessionView"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                session_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionView"];
                 };
             };
             /** @description Client Error */
@@ -2823,7 +3685,98 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["SessionRecord"];
+                    "application/json": components["schemas"]["SessionView"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getRiskCatalogue: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RiskCatalogue"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getPregnancyRisks: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Assessment"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listManualRisks: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ManualRiskRecord"][];
                 };
             };
             /** @description Client Error */
@@ -2846,28 +3799,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": {
-                    /**
-                     * Pregnancyid
-                     * Format: uuid
-                     */
-                    pregnancyId: string;
-                    /** Code */
-                    code: string;
-                    /** Active */
-                    active: boolean;
-                    /**
-                     * Detectedat
-                     * Format: date-time
-                     */
-                    detectedAt: string;
-                    /**
-                     * Isdismissed
-                     * @description Marks a dismissed suggestion
-                     * @default false
-                     */
-                    isDismissed?: boolean;
-                };
+                "application/json": components["schemas"]["ManualRiskContent"];
             };
         };
         responses: {
@@ -2926,6 +3858,37 @@ export interface operations {
             };
         };
     };
+    listVisits: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitView"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     createVisit: {
         parameters: {
             query?: never;
@@ -2935,40 +3898,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": {
-                    /**
-                     * Pregnancyid
-                     * Format: uuid
-                     */
-                    pregnancyId: string;
-                    /**
-                     * Dueat
-                     * Format: date-time
-                     */
-                    dueAt: string;
-                    /**
-                     * Kind
-                     * @enum {string}
-                     */
-                    kind: "ANC" | "PNC" | "other";
-                    /**
-                     * Status
-                     * @default planned
-                     * @enum {string}
-                     */
-                    status?: "planned" | "done" | "cancelled";
-                    /** Sessionid */
-                    sessionId?: string | null;
-                    /**
-                     * Reminder
-                     * @default true
-                     */
-                    reminder?: boolean;
-                    /** Notes */
-                    notes?: string | null;
-                    /** Deletedat */
-                    deletedAt?: string | null;
-                };
+                "application/json": components["schemas"]["VisitContent"];
             };
         };
         responses: {
@@ -2978,8 +3908,68 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["VisitRecord"];
+                    "application/json": components["schemas"]["VisitView"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getVisit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitView"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    deleteVisit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {
@@ -3013,7 +4003,38 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["VisitRecord"];
+                    "application/json": components["schemas"]["VisitView"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listReferrals: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                pregnancy_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReferralRecord"][];
                 };
             };
             /** @description Client Error */
@@ -3036,31 +4057,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": {
-                    /**
-                     * Pregnancyid
-                     * Format: uuid
-                     */
-                    pregnancyId: string;
-                    /**
-                     * Referredat
-                     * Format: date-time
-                     */
-                    referredAt: string;
-                    /** Destination */
-                    destination: string;
-                    /** Reason */
-                    reason: string;
-                    /** Treatment */
-                    treatment?: string | null;
-                    /**
-                     * Isrefused
-                     * @default false
-                     */
-                    isRefused?: boolean;
-                    /** Returnedat */
-                    returnedAt?: string | null;
-                };
+                "application/json": components["schemas"]["ReferralContent"];
             };
         };
         responses: {
