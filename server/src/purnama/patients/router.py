@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from purnama.audit.service import record_audit_event
-from purnama.auth.dependencies import CurrentMember
+from purnama.auth.dependencies import CurrentManager, CurrentMember
 from purnama.database import Database
-from purnama.errors import ForbiddenError
 from purnama.patients.ownership import transfer_patient
 from purnama.patients.schemas import (
     OwnerUpdate,
@@ -48,8 +47,6 @@ async def update_patient(patient_id: UUID, body: RecordUpdate, records: Records)
 
 @router.put("/patients/{patient_id}/owner")
 async def update_patient_owner(
-    patient_id: UUID, body: OwnerUpdate, user: CurrentMember, db: Database
+    patient_id: UUID, body: OwnerUpdate, user: CurrentManager, db: Database
 ) -> PatientListItem:
-    if not (user.role == "admin" or user.can_manage_facility):
-        raise ForbiddenError("forbidden", "the user must manage the facility")
     return await load_list_item(db, await transfer_patient(db, user, patient_id, body.owner_id))
