@@ -102,8 +102,7 @@ async def register_user(db: AsyncSession, registration: PendingRegistration) -> 
     user = await find_user(db, registration.destination)
     if user and user.is_active:
         raise ConflictError("account_exists", "the destination already has an account")
-    user = user or User(email=registration.email, phone=registration.phone)
-    user.name = registration.name
+    user = user or User(email=registration.email, phone=registration.phone, name=registration.name)
     user.str_number = registration.str_number
     user.practice_type = registration.practice_type
     user.language = registration.language
@@ -124,5 +123,7 @@ async def register_user(db: AsyncSession, registration: PendingRegistration) -> 
         db.add(facility)
         await db.flush()
         await assign_membership(db, user, facility.id, "midwife", can_manage_facility=True)
+    # Set last, so that her former facility keeps the name that she had there.
+    user.name = registration.name
     record_audit_event(db, "auth.register", user)
     return user
