@@ -14,6 +14,7 @@ from purnama.database import create_database_engine, create_session_factory
 from purnama.errors import ErrorBody, register_error_handlers
 from purnama.messaging.broker import create_celery_app
 from purnama.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from purnama.realtime.server import mount_socket_server
 from purnama.routers import ROUTERS
 from purnama.settings import Settings
 
@@ -54,4 +55,5 @@ def create_app(settings: Settings) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    mount_socket_server(app, settings)
     return app

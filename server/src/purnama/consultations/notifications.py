@@ -1,0 +1,54 @@
+"""Who learns of a change, by socket event and by SMS or e-mail. Neither holds patient data."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from purnama.auth.models import User
+from purnama.consultations.models import Consultation
+from purnama.messaging.outbox import send_notice
+from purnama.messaging.templates import MessageText
+from purnama.realtime.events import EventName, emit_after_commit
+
+CONSULTATION_WAITING = {
+    "id": MessageText(
+        "Konsultasi CTG menunggu di Purnama",
+        "Ada konsultasi CTG yang menunggu jawaban. Buka aplikasi Purnama untuk meninjaunya.",
+    ),
+    "en": MessageText(
+        "A CTG consultation is waiting in Purnama",
+        "A CTG consultation is waiting for an answer. Open the Purnama app to review it.",
+    ),
+}
+CONSULTATION_ANSWERED = {
+    "id": MessageText(
+        "Konsultasi CTG Anda sudah dijawab",
+        "Dokter SpOG sudah menjawab konsultasi CTG Anda. Buka aplikasi Purnama untuk membacanya.",
+    ),
+    "en": MessageText(
+        "Your CTG consultation has been answered",
+        "The obstetrician has answered your CTG consultation. Open the Purnama app to read it.",
+    ),
+}
+
+
+async def announce_event(
+    db: AsyncSession, event: EventName, consultation: Consultation, *, changes_queue: bool = False
+) -> None:
+    """Emit to the facility's midwives and the claimant. `changes_queue` adds all obstetricians."""
+    midwives = (User.role == "midwife") & (User.facility_id == consultation.facility_id)
+    obstetricians = User.role == "obstetrician"
+    if not changes_queue:
+        obstetricians &= User.id == consultation.obstetrician_id
+    payload = {"consultationId": str(consultation.id)}
+    await emit_after_commit(db, event, payload, midwives | obstetricians)
+
+
+async def notify_obstetricians(db: AsyncSession, sender: User) -> None:
+    query = select(User).where(User.role == "obstetrician", User.id != sender.id)
+    for obstetrician in await db.scalars(query):
+        await send_notice(db, obstetrician.id, CONSULTATION_WAITING)
+
+
+async def notify_midwife(db: AsyncSession, consultation: Consultation) -> None:
+    if consultation.midwife.facility_id == consultation.facility_id:
+        await send_notice(db, consultation.midwife_id, CONSULTATION_ANSWERED)
