@@ -738,6 +738,213 @@ export interface paths {
         patch: operations["updateReferral"];
         trace?: never;
     };
+    "/ctg": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Ctgs */
+        get: operations["listCtgs"];
+        put?: never;
+        /** Upload Ctg */
+        post: operations["uploadCtg"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ctg/{ctg_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Ctg */
+        get: operations["getCtg"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Ctg Link */
+        patch: operations["updateCtgLink"];
+        trace?: never;
+    };
+    "/consultations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Consultations */
+        get: operations["listConsultations"];
+        put?: never;
+        /** Request Consultation */
+        post: operations["requestConsultation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/queue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Queue */
+        get: operations["listQueue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Consultation */
+        get: operations["getConsultation"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send Message */
+        post: operations["sendMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Consultation Read */
+        post: operations["markConsultationRead"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/claim": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Claim Consultation */
+        post: operations["claimConsultation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/release": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Release Consultation */
+        post: operations["releaseConsultation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/answer": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Answer Consultation */
+        post: operations["answerConsultation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close Consultation */
+        post: operations["closeConsultation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/consultations/{consultation_id}/withdraw": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Withdraw Consultation */
+        post: operations["withdrawConsultation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -908,6 +1115,31 @@ export interface components {
              */
             id: string;
         };
+        /** BloodPressureFinding */
+        BloodPressureFinding: {
+            /** Bpsys */
+            bpSys: number;
+            /** Bpdia */
+            bpDia: number | null;
+            /**
+             * Measuredat
+             * Format: date-time
+             */
+            measuredAt: string;
+        };
+        /** CodedFinding */
+        CodedFinding: {
+            /**
+             * Value
+             * @description A value of the session field of the same name
+             */
+            value: string;
+            /**
+             * Measuredat
+             * Format: date-time
+             */
+            measuredAt: string;
+        };
         /** ConflictResult */
         ConflictResult: {
             /**
@@ -924,6 +1156,256 @@ export interface components {
             record: components["schemas"]["PatientRecord"] | components["schemas"]["PregnancyRecord"] | components["schemas"]["SessionRecord"] | components["schemas"]["ManualRiskRecord"] | components["schemas"]["VisitRecord"] | components["schemas"]["ReferralRecord"] | components["schemas"]["CtgConclusionRecord"];
             /** Conflicts */
             conflicts: components["schemas"]["FieldConflict"][];
+        };
+        /** ConsultationAnswer */
+        ConsultationAnswer: {
+            /**
+             * Conclusion
+             * @enum {string}
+             */
+            conclusion: "reassuring" | "suspicious" | "pathological";
+            /** Advice */
+            advice: string;
+        };
+        /** ConsultationDetail */
+        ConsultationDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "open" | "claimed" | "answered" | "closed" | "withdrawn";
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Gadays */
+            gaDays: number | null;
+            /** Isinlabour */
+            isInLabour: boolean;
+            /** Ishighrisk */
+            isHighRisk: boolean;
+            ctg: components["schemas"]["CtgFigures"];
+            /**
+             * Ctgid
+             * Format: uuid
+             */
+            ctgId: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Patientname */
+            patientName: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            midwife: components["schemas"]["Participant"];
+            obstetrician: components["schemas"]["Participant"] | null;
+            /** Question */
+            question: string;
+            /** Conclusion */
+            conclusion: ("reassuring" | "suspicious" | "pathological") | null;
+            /** Advice */
+            advice: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Claimexpiresat
+             * @description When a takeover becomes possible
+             */
+            claimExpiresAt: string | null;
+            /** Answeredat */
+            answeredAt: string | null;
+            /**
+             * Closedat
+             * @description When it was closed or withdrawn
+             */
+            closedAt: string | null;
+            /**
+             * Sequencenumber
+             * @description Counts the messages and the answer
+             */
+            sequenceNumber: number;
+            /**
+             * Unreadcount
+             * @description The caller's unread messages and answer
+             * @default 0
+             */
+            unreadCount: number;
+            /** @description Null once withdrawn */
+            summary: components["schemas"]["ConsultationSummary"] | null;
+            /** Messages */
+            messages: components["schemas"]["ConsultationMessage"][];
+        };
+        /** ConsultationListItem */
+        ConsultationListItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "open" | "claimed" | "answered" | "closed" | "withdrawn";
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Gadays */
+            gaDays: number | null;
+            /** Isinlabour */
+            isInLabour: boolean;
+            /** Ishighrisk */
+            isHighRisk: boolean;
+            ctg: components["schemas"]["CtgFigures"];
+            /**
+             * Ctgid
+             * Format: uuid
+             */
+            ctgId: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Patientname */
+            patientName: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             */
+            pregnancyId: string;
+            midwife: components["schemas"]["Participant"];
+            obstetrician: components["schemas"]["Participant"] | null;
+            /** Question */
+            question: string;
+            /** Conclusion */
+            conclusion: ("reassuring" | "suspicious" | "pathological") | null;
+            /** Advice */
+            advice: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Claimexpiresat
+             * @description When a takeover becomes possible
+             */
+            claimExpiresAt: string | null;
+            /** Answeredat */
+            answeredAt: string | null;
+            /**
+             * Closedat
+             * @description When it was closed or withdrawn
+             */
+            closedAt: string | null;
+            /**
+             * Sequencenumber
+             * @description Counts the messages and the answer
+             */
+            sequenceNumber: number;
+            /**
+             * Unreadcount
+             * @description The caller's unread messages and answer
+             * @default 0
+             */
+            unreadCount: number;
+        };
+        /** ConsultationMessage */
+        ConsultationMessage: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            sender: components["schemas"]["Participant"];
+            /**
+             * Senderrole
+             * @enum {string}
+             */
+            senderRole: "midwife" | "obstetrician";
+            /** Text */
+            text: string;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+        };
+        /** ConsultationRequest */
+        ConsultationRequest: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Allocated by the client, so that a retry creates nothing
+             */
+            id: string;
+            /**
+             * Ctgid
+             * Format: uuid
+             */
+            ctgId: string;
+            /**
+             * Pregnancyid
+             * Format: uuid
+             * @description The link that the midwife confirmed
+             */
+            pregnancyId: string;
+            /** Question */
+            question: string;
+            /**
+             * Callbackphone
+             * @description Replaces the account's phone number in the summary
+             */
+            callbackPhone?: string | null;
+        };
+        /**
+         * ConsultationSummary
+         * @description The pregnancy's record as it stood when the consultation was requested.
+         */
+        ConsultationSummary: {
+            /** Ageyears */
+            ageYears: number;
+            /** Gravida */
+            gravida: number;
+            /** Para */
+            para: number;
+            /** Abortus */
+            abortus: number;
+            /**
+             * Gadays
+             * @description At the start of the trace
+             */
+            gaDays: number | null;
+            /** @description Null unless she was admitted in labour */
+            labour: components["schemas"]["LabourState"] | null;
+            /** Ishighrisk */
+            isHighRisk: boolean;
+            /** Risks */
+            risks: components["schemas"]["ActiveRisk"][];
+            /**
+             * Dangersigns
+             * @description Null if never assessed; empty if none was found
+             */
+            dangerSigns: (("bleeding" | "severe_headache" | "blurred_vision" | "convulsions" | "high_fever" | "severe_abdominal_pain" | "severe_vomiting" | "breathlessness" | "leaking_fluid" | "reduced_fetal_movement") | ("bleeding" | "convulsions" | "cord_prolapse" | "retained_placenta"))[] | null;
+            findings: components["schemas"]["LatestFindings"];
+            midwife: components["schemas"]["MidwifeContact"];
         };
         /** CtgConclusionRecord */
         CtgConclusionRecord: {
@@ -1003,6 +1485,185 @@ export interface components {
              * @constant
              */
             recordType: "ctgConclusion";
+        };
+        /** CtgDetail */
+        CtgDetail: {
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Durationsec */
+            durationSec: number;
+            /** Signallosspercent */
+            signalLossPercent: number;
+            /** Baselinebpm */
+            baselineBpm: number | null;
+            /** Variabilitybpm */
+            variabilityBpm: number | null;
+            /** Decelerationcount */
+            decelerationCount: number | null;
+            /** Accelerationcount */
+            accelerationCount: number | null;
+            /** Warnings */
+            warnings: ("short_trace" | "signal_loss" | "no_fhr")[];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Deviceserial */
+            deviceSerial: string;
+            /**
+             * Midwifeid
+             * Format: uuid
+             */
+            midwifeId: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "unlinked" | "linked" | "sent";
+            /** Patientid */
+            patientId: string | null;
+            /** Patientname */
+            patientName: string | null;
+            /** Pregnancyid */
+            pregnancyId: string | null;
+            /** Consultationid */
+            consultationId: string | null;
+            /**
+             * Fhr
+             * @description In bpm, one value a second; null is signal loss
+             */
+            fhr: (number | null)[];
+            /**
+             * Toco
+             * @description Uterine activity, one value a second
+             */
+            toco: (number | null)[];
+            /**
+             * Baselineseriesbpm
+             * @description One value a second; empty without FHR
+             */
+            baselineSeriesBpm: number[];
+            /** Decelerations */
+            decelerations: components["schemas"]["CtgEvent"][];
+            /** Accelerations */
+            accelerations: components["schemas"]["CtgEvent"][];
+        };
+        /** CtgEvent */
+        CtgEvent: {
+            /** Startsec */
+            startSec: number;
+            /**
+             * Endsec
+             * @description Exclusive
+             */
+            endSec: number;
+            /**
+             * Amplitudebpm
+             * @description The greatest distance from the baseline
+             */
+            amplitudeBpm: number;
+            /** Isprolonged */
+            isProlonged: boolean;
+        };
+        /**
+         * CtgFigures
+         * @description The automatic estimates of a trace. Those that need an FHR signal are null without one.
+         */
+        CtgFigures: {
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Durationsec */
+            durationSec: number;
+            /** Signallosspercent */
+            signalLossPercent: number;
+            /** Baselinebpm */
+            baselineBpm: number | null;
+            /** Variabilitybpm */
+            variabilityBpm: number | null;
+            /** Decelerationcount */
+            decelerationCount: number | null;
+            /** Accelerationcount */
+            accelerationCount: number | null;
+            /** Warnings */
+            warnings: ("short_trace" | "signal_loss" | "no_fhr")[];
+        };
+        /** CtgLink */
+        CtgLink: {
+            /**
+             * Pregnancyid
+             * @description Null removes the link
+             */
+            pregnancyId: string | null;
+        };
+        /** CtgListItem */
+        CtgListItem: {
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Durationsec */
+            durationSec: number;
+            /** Signallosspercent */
+            signalLossPercent: number;
+            /** Baselinebpm */
+            baselineBpm: number | null;
+            /** Variabilitybpm */
+            variabilityBpm: number | null;
+            /** Decelerationcount */
+            decelerationCount: number | null;
+            /** Accelerationcount */
+            accelerationCount: number | null;
+            /** Warnings */
+            warnings: ("short_trace" | "signal_loss" | "no_fhr")[];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Deviceserial */
+            deviceSerial: string;
+            /**
+             * Midwifeid
+             * Format: uuid
+             */
+            midwifeId: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "unlinked" | "linked" | "sent";
+            /** Patientid */
+            patientId: string | null;
+            /** Patientname */
+            patientName: string | null;
+            /** Pregnancyid */
+            pregnancyId: string | null;
+            /** Consultationid */
+            consultationId: string | null;
+        };
+        /** CtgUpload */
+        CtgUpload: {
+            /** Deviceserial */
+            deviceSerial: string;
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /**
+             * File
+             * Format: binary
+             * @description JSON: {"samples": [{"t": 0, "fhr": 140, "toco": 12}]}
+             */
+            file: string;
         };
         /** DownloadResponse */
         DownloadResponse: {
@@ -1245,6 +1906,30 @@ export interface components {
             /** Bloodlossml */
             bloodLossMl?: number | null;
         };
+        /** LabourState */
+        LabourState: {
+            /**
+             * Admittedat
+             * Format: date-time
+             */
+            admittedAt: string;
+            /** Isreferred */
+            isReferred: boolean;
+            /** Deliveredat */
+            deliveredAt: string | null;
+            dilationCm: components["schemas"]["NumericFinding"] | null;
+            contractionCount: components["schemas"]["NumericFinding"] | null;
+            membranes: components["schemas"]["CodedFinding"] | null;
+        };
+        /** LatestFindings */
+        LatestFindings: {
+            bloodPressure: components["schemas"]["BloodPressureFinding"] | null;
+            pulseBpm: components["schemas"]["NumericFinding"] | null;
+            temperatureC: components["schemas"]["NumericFinding"] | null;
+            hbGdl: components["schemas"]["NumericFinding"] | null;
+            proteinuria: components["schemas"]["CodedFinding"] | null;
+            presentation: components["schemas"]["CodedFinding"] | null;
+        };
         /** LoginRequest */
         LoginRequest: {
             /**
@@ -1375,6 +2060,30 @@ export interface components {
             /** Strnumber */
             strNumber?: string | null;
         };
+        /** MessageRequest */
+        MessageRequest: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Allocated by the client, so that a retry creates nothing
+             */
+            id: string;
+            /** Text */
+            text: string;
+        };
+        /** MidwifeContact */
+        MidwifeContact: {
+            /** Name */
+            name: string;
+            /** Phone */
+            phone: string | null;
+            /** Email */
+            email: string | null;
+            /** Facilityname */
+            facilityName: string;
+            /** District */
+            district: string | null;
+        };
         /** Newborn */
         Newborn: {
             /**
@@ -1390,6 +2099,16 @@ export interface components {
             apgar1?: number | null;
             /** Apgar5 */
             apgar5?: number | null;
+        };
+        /** NumericFinding */
+        NumericFinding: {
+            /** Value */
+            value: number;
+            /**
+             * Measuredat
+             * Format: date-time
+             */
+            measuredAt: string;
         };
         /** Operation */
         Operation: {
@@ -1422,6 +2141,16 @@ export interface components {
              * Format: uuid
              */
             ownerId: string;
+        };
+        /** Participant */
+        Participant: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
         };
         /** PasswordChangeRequest */
         PasswordChangeRequest: {
@@ -1886,6 +2615,42 @@ export interface components {
             practiceType?: ("puskesmas" | "hospital" | "clinic" | "pmb" | "village") | null;
             /** Language */
             language?: ("id" | "en") | null;
+        };
+        /**
+         * QueueItem
+         * @description What every obstetrician may see before a claim. It has no name and no free text.
+         */
+        QueueItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "open" | "claimed" | "answered" | "closed" | "withdrawn";
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Gadays */
+            gaDays: number | null;
+            /** Isinlabour */
+            isInLabour: boolean;
+            /** Ishighrisk */
+            isHighRisk: boolean;
+            ctg: components["schemas"]["CtgFigures"];
+        };
+        /** ReadMarkRequest */
+        ReadMarkRequest: {
+            /**
+             * Sequencenumber
+             * @description Of the consultation as it was displayed
+             */
+            sequenceNumber: number;
         };
         /** RecordUpdate */
         RecordUpdate: {
@@ -4103,6 +4868,491 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ReferralRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listCtgs: {
+        parameters: {
+            query?: {
+                pregnancyId?: string | null;
+                limit?: number;
+                offset?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CtgListItem"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    uploadCtg: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["CtgUpload"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CtgListItem"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getCtg: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                ctg_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CtgDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    updateCtgLink: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                ctg_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CtgLink"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CtgListItem"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listConsultations: {
+        parameters: {
+            query?: {
+                pregnancyId?: string | null;
+                limit?: number;
+                offset?: number;
+                /** @description Empty selects every status */
+                status?: ("open" | "claimed" | "answered" | "closed" | "withdrawn")[];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationListItem"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    requestConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ConsultationRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listQueue: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QueueItem"][];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    getConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sendMessage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MessageRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    markConsultationRead: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadMarkRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    claimConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    releaseConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    answerConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ConsultationAnswer"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    closeConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    withdrawConsultation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                consultation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConsultationDetail"];
                 };
             };
             /** @description Client Error */
