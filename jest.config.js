@@ -12,6 +12,8 @@ function buildPhoneProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Navigation and dialog animations would otherwise update state after a test has ended.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupPhoneTests.js'],
     testMatch: [`<rootDir>/src/@(${UI_DIRECTORIES})/**/*.test.js`, '<rootDir>/src/*.test.js'],

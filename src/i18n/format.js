@@ -51,6 +51,11 @@ export function formatGestationalAge(gaDays) {
   return t('common.gestationalAge', { weeks: Math.floor(gaDays / 7), days: gaDays % 7 });
 }
 
+/** Shows an Indonesian E.164 number as "0812-3456-7890" and any other text unchanged. */
+export function formatPhoneNumber(phoneNumber) {
+  return phoneNumber.replace(/^\+62(\d{3})(\d{4})(\d+)$/, '0$1-$2-$3');
+}
+
 /** Joins the non-empty parts with " · ". */
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');

@@ -1,1 +1,1 @@
-export const accounts = {};
+export const accounts = { signIn: 'Sign in', email: 'E-mail', password: 'Password' };

@@ -19,6 +19,11 @@ export const common = {
   clearSearch: 'Clear search',
   gestationalAge: '%{weeks}w%{days}d',
   gestationalAgeUnknown: 'GA unknown',
+  scope: { mine: 'My patients', all: 'Whole facility' },
+  unknownMember: 'A colleague',
+  call: 'Call',
+  callPatient: 'Call %{name}',
+  callUnavailable: 'This device cannot make calls. The number is %{phone}.',
   tabs: {
     Home: 'Home',
     Patients: 'Patients',
@@ -39,10 +44,10 @@ export const common = {
     discardDraft: 'Discard draft',
     discardDraftQuestion: 'Discard this draft?',
     discardDraftMessage: 'What you entered and did not save will be removed.',
-    notSaved: 'Not saved.',
   },
   errorState: {
     title: 'Could not load',
+    storageMessage: 'The records on this phone could not be read. Nothing was deleted.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your saved records and drafts are still on this phone.',
   },
@@ -53,7 +58,7 @@ export const common = {
   errors: {
     required: 'This field is required.',
     invalid: 'This value is not valid.',
-    not_a_number: 'Enter a number, such as %{example}.',
+    not_a_number: 'Enter one number, from %{min} to %{max}.',
     not_an_integer: 'Enter a whole number.',
     number_range: 'Enter %{min} to %{max}.',
     out_of_range: 'This value is outside the allowed range.',

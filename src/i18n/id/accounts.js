@@ -1,1 +1,1 @@
-export const accounts = {};
+export const accounts = { signIn: 'Masuk', email: 'E-mail', password: 'Kata sandi' };

@@ -19,6 +19,11 @@ export const common = {
   clearSearch: 'Hapus pencarian',
   gestationalAge: '%{weeks} mgg %{days} hr',
   gestationalAgeUnknown: 'Usia kehamilan belum diketahui',
+  scope: { mine: 'Pasien saya', all: 'Seluruh faskes' },
+  unknownMember: 'Rekan bidan',
+  call: 'Telepon',
+  callPatient: 'Telepon %{name}',
+  callUnavailable: 'Perangkat ini tidak bisa menelepon. Nomornya %{phone}.',
   tabs: {
     Home: 'Beranda',
     Patients: 'Pasien',
@@ -39,10 +44,10 @@ export const common = {
     discardDraft: 'Buang draf',
     discardDraftQuestion: 'Buang draf ini?',
     discardDraftMessage: 'Isian yang belum disimpan akan dihapus.',
-    notSaved: 'Belum tersimpan.',
   },
   errorState: {
     title: 'Gagal memuat',
+    storageMessage: 'Catatan di HP ini tidak dapat dibaca. Tidak ada yang dihapus.',
     crashTitle: 'Terjadi kesalahan',
     crashMessage: 'Catatan dan draf yang sudah disimpan tetap ada di HP ini.',
   },
@@ -53,7 +58,7 @@ export const common = {
   errors: {
     required: 'Wajib diisi.',
     invalid: 'Isian ini tidak sesuai.',
-    not_a_number: 'Isi dengan angka, misalnya %{example}.',
+    not_a_number: 'Isi satu angka, dari %{min} sampai %{max}.',
     not_an_integer: 'Isi dengan angka bulat.',
     number_range: 'Isi %{min} sampai %{max}.',
     out_of_range: 'Nilai ini di luar rentang yang diizinkan.',

@@ -1,0 +1,36 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { COLORS, TONES } from '../constants/theme';
+import { FeedbackHost } from './FeedbackHost';
+import { Icon } from './Icon';
+
+const PAPER_THEME = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: TONES.primary.color,
+    backdrop: COLORS.backdrop,
+    inverseSurface: COLORS.text,
+    inverseOnSurface: COLORS.onSolid,
+    inversePrimary: COLORS.snackbarAction,
+  },
+};
+const PAPER_SETTINGS = { icon: Icon };
+
+export function AppProviders({ children }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
+            {children}
+            <FeedbackHost />
+          </PaperProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

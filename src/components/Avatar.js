@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, TONES } from '../constants/theme';
+import { AppText } from './AppText';
+
+/** Returns "RW" for "dr. Ratna Wijaya, SpOG": titles and degrees are not part of the name. */
+function getInitials(name) {
+  const words = name
+    .split(',')[0]
+    .replace(/^((dr|bd|bdn|hj|prof)\.\s*)+/i, '')
+    .trim()
+    .split(/\s+/);
+  return words
+    .slice(0, 2)
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
+}
+
+export function Avatar({ name, size = 44 }) {
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      <AppText variant={size > 56 ? 'title' : 'label'} tone="primary" isBold>
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: TONES.primary.background,
+  },
+});

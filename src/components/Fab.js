@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { SHADOWS, SIZES, SPACING } from '../constants/theme';
+import { useFeedbackStore } from '../store/feedbackStore';
+import { Button } from './Button';
+
+const SNACKBAR_CLEARANCE = 84;
+
+export function Fab({ icon = 'add', label, onPress, bottomInset }) {
+  const hasSnackbar = useFeedbackStore((state) => state.snackbar !== null);
+  const bottom = bottomInset + (hasSnackbar ? SNACKBAR_CLEARANCE : SPACING.lg);
+  return (
+    <Button isPill icon={icon} label={label} onPress={onPress} style={[styles.fab, { bottom }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  fab: {
+    position: 'absolute',
+    right: SPACING.lg,
+    minHeight: SIZES.fab,
+    paddingHorizontal: SPACING.xl,
+    ...SHADOWS.fab,
+  },
+});

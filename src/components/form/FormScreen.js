@@ -1,0 +1,109 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+
+import { SPACING } from '../../constants/theme';
+import { t } from '../../i18n';
+import { formatError } from '../../i18n/format';
+import { requestConfirmation } from '../../store/feedbackStore';
+import { Banner } from '../Banner';
+import { Button, IconButton } from '../Button';
+import { Column, Row } from '../Layout';
+import { Screen } from '../Screen';
+import { FormContext } from './Field';
+
+function measureTop(view) {
+  return new Promise((resolve) => view.measureInWindow((left, top) => resolve(top)));
+}
+
+async function scrollToFirstView(scrollView, contentView, views) {
+  const [contentTop, ...tops] = await Promise.all([contentView, ...views].map(measureTop));
+  scrollView.scrollTo({ y: Math.max(0, Math.min(...tops) - contentTop - SPACING.xl) });
+}
+
+/** The failure of the last submit that belongs to no visible field. */
+export function FormErrorBanner({ form }) {
+  const error = form.failure?.formError;
+  if (!error) return null;
+  // A record form writes only to the phone's storage, so an unknown failure is a storage failure.
+  const fallbackKey = form.snapshot && error instanceof Error ? 'errors.save_failed' : undefined;
+  return <Banner tone="red" message={formatError(error, fallbackKey)} />;
+}
+
+function DraftBanner({ form }) {
+  async function handleDiscard() {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.form.discardDraftQuestion'),
+      message: t('common.form.discardDraftMessage'),
+      confirmLabel: t('common.form.discardDraft'),
+      tone: 'red',
+    });
+    if (isConfirmed) form.discardDraft();
+  }
+
+  const discardAction = { label: t('common.form.discardDraft'), onPress: handleDiscard };
+  return (
+    <Banner icon="history" message={t('common.form.draftRestored')} actions={[discardAction]} />
+  );
+}
+
+function FormFooter({ form, submitLabel, submitTone }) {
+  // The numeric keypad of iOS has no return key, so the footer offers the way to the next field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <>
+      <FormErrorBanner form={form} />
+      <Row>
+        <Column isExpanded>
+          <Button
+            label={submitLabel}
+            tone={submitTone}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </Column>
+        {isKeyboardVisible && (
+          <IconButton
+            icon="keyboard-tab"
+            tone="primary"
+            label={t('common.form.nextField')}
+            onPress={() => KeyboardController.setFocusTo('next')}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+/**
+ * A Screen for the `form` of useValidatedForm or useRecordForm. A failed submit scrolls to the first
+ * invalid field. Without `submitLabel`, the children hold the button and a FormErrorBanner.
+ */
+export function FormScreen({ form, submitLabel, submitTone, children, ...screenProps }) {
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const invalidViews = form.failure?.invalidViews;
+
+  useEffect(() => {
+    if (invalidViews?.length > 0)
+      scrollToFirstView(scrollRef.current, contentRef.current, invalidViews);
+  }, [invalidViews]);
+
+  const footer = submitLabel && (
+    <FormFooter form={form} submitLabel={submitLabel} submitTone={submitTone} />
+  );
+  return (
+    <FormContext value={form}>
+      <Screen scrollRef={scrollRef} footer={footer} {...screenProps}>
+        <Column ref={contentRef} collapsable={false} gap="md" style={styles.content}>
+          {form.isDraftRestored && <DraftBanner form={form} />}
+          {children}
+        </Column>
+      </Screen>
+    </FormContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
