@@ -1,0 +1,5 @@
+/* A phone draws no outline around a focused input. */
+input,
+textarea {
+  outline: none;
+}

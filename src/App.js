@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+
+import { AppProviders } from './components/AppProviders';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { useClockTicks } from './hooks/useClockTicks';
+import { setLanguage } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { setPlatform } from './services/platform';
+import { updateClock } from './store/clockStore';
+
+function initializeApp(platform) {
+  setPlatform(platform);
+  setLanguage(platform.locale.getLanguageCode());
+  updateClock();
+}
+
+/** `platform` holds the adapters for phone-only modules; see `native/index.js`. */
+export function App({ platform }) {
+  // A state initializer runs once and before the first render of the children.
+  useState(() => initializeApp(platform));
+  useClockTicks();
+
+  return (
+    <ErrorBoundary>
+      <AppProviders>
+        <StatusBar style="dark" />
+        <RootNavigator />
+      </AppProviders>
+    </ErrorBoundary>
+  );
+}
