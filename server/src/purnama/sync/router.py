@@ -1,4 +1,4 @@
-from typing import Annotated, Any
+from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 from pydantic_core import to_json
@@ -14,16 +14,16 @@ from purnama.sync.upload import apply_operations
 router = APIRouter(tags=["sync"])
 
 
-def build_response(body: dict[str, Any]) -> Response:
+def build_response(json_body: str | bytes) -> Response:
     """Skip response validation: the content of each record was validated when it was written."""
-    return Response(to_json(body), media_type="application/json")
+    return Response(json_body, media_type="application/json")
 
 
 @router.post("/sync", response_model=UploadResponse)
 async def upload_operations(body: UploadRequest, user: CurrentMidwife, db: Database) -> Response:
     context = await begin_write(db, user, user.facility_id)
     results = await apply_operations(context, body.operations)
-    return build_response({"results": results, "serverTime": format_instant(context.now)})
+    return build_response(to_json({"results": results, "serverTime": format_instant(context.now)}))
 
 
 @router.get("/sync", response_model=DownloadResponse)

@@ -38,7 +38,8 @@ async def apply_operations(
         AppliedOperation.facility_id == context.facility_id,
         AppliedOperation.id.in_([parse_uuid(document.get("id")) for document in documents]),
     )
-    batch = Batch(context, {row.id: row.record_id for row in await context.db.scalars(query)})
+    previously_applied = {row.id: row.record_id for row in await context.db.scalars(query)}
+    batch = Batch(context, dict(previously_applied))
     results = []
     for document in documents:
         result = await process_operation(batch, document)
@@ -46,6 +47,12 @@ async def apply_operations(
         if record_id and result["status"] != "applied":
             await batch.blocked_records.add_record(context, record_id)
         results.append({"id": parse_uuid(document.get("id")), **result})
+    # The savepoints commit with this transaction, so the ids are stored atomically with the writes.
+    context.db.add_all(
+        AppliedOperation(facility_id=context.facility_id, id=operation_id, record_id=record_id)
+        for operation_id, record_id in batch.record_ids_by_applied_id.items()
+        if operation_id not in previously_applied
+    )
     return results
 
 
@@ -72,15 +79,11 @@ async def process_operation(batch: Batch, document: dict[str, Any]) -> Operation
 async def apply_in_savepoint(batch_context: WriteContext, operation: Operation) -> Record:
     saved_at = min(operation.created_at, batch_context.now)
     context = replace(batch_context, operation_id=operation.id, saved_at=saved_at)
-    async with context.db.begin_nested():
-        try:
-            record = await dispatch_operation(context, operation)
-        except NotFoundError:
-            raise UnknownReferenceError("recordId", operation.record_type) from None
-        context.db.add(
-            AppliedOperation(facility_id=context.facility_id, id=operation.id, record_id=record.id)
-        )
-    return record
+    try:
+        async with context.db.begin_nested():
+            return await dispatch_operation(context, operation)
+    except NotFoundError:
+        raise UnknownReferenceError("recordId", operation.record_type) from None
 
 
 async def dispatch_operation(context: WriteContext, operation: Operation) -> Record:
