@@ -4,7 +4,9 @@ from purnama.facilities.models import Facility
 from tests.support.records import (
     build_anc,
     build_manual_risk,
+    build_outcome,
     build_patient,
+    build_pnc,
     build_pregnancy,
     build_referral,
     build_update,
@@ -98,6 +100,14 @@ async def test_session_ga_days_uses_its_date_and_the_current_edd(phone, pregnanc
     response = await phone.send_request("GET", f"/pregnancies/{pregnancy['id']}/sessions")
 
     assert [session["gaDays"] for session in response.json()] == [258]
+
+
+async def test_pnc_session_has_no_ga_days(phone, pregnancy):
+    await phone.update_record(pregnancy, {"outcome": build_outcome()})
+
+    response = await phone.send_request("POST", "/sessions", build_pnc(pregnancy["id"]))
+
+    assert response.json()["gaDays"] is None
 
 
 async def test_session_is_read_with_its_history(phone, pregnancy):

@@ -100,6 +100,16 @@ async def test_systolic_and_diastolic_conflict_together(phone, session, systolic
     assert list_conflicts(result) == [("fields.bpSys", 130), ("fields.bpDia", 80)]
 
 
+async def test_diastolic_change_makes_its_author_that_of_both(phone, second_phone, session):
+    await second_phone.update_record(session, {"fields.bpSys": 120, "fields.bpDia": 85})
+
+    result = await phone.send_update(session, {"fields.bpSys": 130, "fields.bpDia": 80})
+
+    assert {conflict["updatedBy"] for conflict in result["conflicts"]} == {
+        str(second_phone.user.id)
+    }
+
+
 async def test_observations_of_two_phones_merge_in_time_order(phone, second_phone, labour):
     later = build_observation("2027-01-02T15:00:00.000Z")
     earlier = build_observation("2027-01-02T14:00:00.000Z")

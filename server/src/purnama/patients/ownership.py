@@ -9,7 +9,7 @@ from purnama.records.context import WriteContext, begin_write
 from purnama.records.errors import UnknownReferenceError
 from purnama.records.models import Record
 from purnama.records.queries import SELECT_RECORDS, get_record, list_related_records
-from purnama.records.storage import start_revision
+from purnama.records.storage import assign_revisions
 from purnama.visits.status import is_planned_visit
 
 
@@ -51,8 +51,6 @@ async def assign_owner(context: WriteContext, records: list[Record], owner_id: U
         and owner.facility_id == context.facility_id
     ):
         raise UnknownReferenceError("ownerId", "midwife")
-    # Without autoflush, the rows are written in one batch.
-    with context.db.no_autoflush:
-        for record in records:
-            await start_revision(context, record, "transfer")
-            record.owner_id = owner_id
+    await assign_revisions(context, records, "transfer")
+    for record in records:
+        record.owner_id = owner_id

@@ -82,6 +82,15 @@ def group_fields(paths: Iterable[str]) -> list[tuple[str, ...]]:
     return list(dict.fromkeys(groups))
 
 
+def list_changed_fields(previous: dict[str, Any], current: dict[str, Any]) -> list[str]:
+    """Return the paths whose values differ, each with the rest of its group."""
+    previous_values, values = flatten_content(previous), flatten_content(current)
+    paths = (
+        path for path in previous_values | values if previous_values.get(path) != values.get(path)
+    )
+    return [path for group in group_fields(paths) for path in group]
+
+
 def build_conflict(record: Record, path: str, value: object) -> FieldConflict:
     field_update = record.field_updates.get(path, {})
     return FieldConflict(

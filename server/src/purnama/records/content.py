@@ -75,10 +75,3 @@ def replace_values(content: dict[str, Any], values: dict[str, Any]) -> dict[str,
         else:
             result[path] = value
     return result
-
-
-def list_changed_fields(previous: dict[str, Any], current: dict[str, Any]) -> list[str]:
-    previous_values, values = flatten_content(previous), flatten_content(current)
-    return [
-        path for path in previous_values | values if previous_values.get(path) != values.get(path)
-    ]

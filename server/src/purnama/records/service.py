@@ -4,11 +4,10 @@ from typing import Any
 from uuid import UUID
 
 from purnama.audit.service import record_audit_event
-from purnama.records.changes import find_conflicts, normalize_change
+from purnama.records.changes import find_conflicts, list_changed_fields, normalize_change
 from purnama.records.content import (
     dump_content,
     flatten_content,
-    list_changed_fields,
     parse_payload,
     parse_uuid,
     replace_values,

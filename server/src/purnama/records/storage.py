@@ -6,22 +6,26 @@ from uuid import UUID
 from sqlalchemy import text
 
 from purnama.audit.service import record_audit_event
-from purnama.records.content import list_changed_fields
+from purnama.records.changes import list_changed_fields
 from purnama.records.context import WriteContext
 from purnama.records.models import Record
 from purnama.records.schemas import RecordType
 from purnama.schemas import format_instant
 
-INCREMENT_REVISION = text(
-    "UPDATE facilities SET last_revision = last_revision + 1 WHERE id = :id RETURNING last_revision"
+ALLOCATE_REVISIONS = text(
+    "UPDATE facilities SET last_revision = last_revision + :count WHERE id = :id"
+    " RETURNING last_revision"
 )
 
 
-async def start_revision(context: WriteContext, record: Record, action: str) -> None:
-    record.revision = await context.db.scalar(INCREMENT_REVISION, {"id": context.facility_id})
-    record.updated_by = context.author.id
-    record.updated_at = context.saved_at
-    record_audit_event(context.db, f"{record.record_type}.{action}", context.author, record.id)
+async def assign_revisions(context: WriteContext, records: list[Record], action: str) -> None:
+    parameters = {"id": context.facility_id, "count": len(records)}
+    last_revision = await context.db.scalar(ALLOCATE_REVISIONS, parameters)
+    for revision, record in enumerate(records, start=last_revision - len(records) + 1):
+        record.revision = revision
+        record.updated_by = context.author.id
+        record.updated_at = context.saved_at
+        record_audit_event(context.db, f"{record.record_type}.{action}", context.author, record.id)
 
 
 async def insert_record(
@@ -43,7 +47,7 @@ async def insert_record(
         created_by=context.author.id,
         created_at=context.saved_at,
     )
-    await start_revision(context, record, "create")
+    await assign_revisions(context, [record], "create")
     context.db.add(record)
     await context.db.flush()
     return record
@@ -53,7 +57,7 @@ async def replace_content(
     context: WriteContext, record: Record, content: dict[str, Any], *, is_automatic: bool = False
 ) -> None:
     """`is_automatic` marks a change that the server derived from the author's operation."""
-    await start_revision(context, record, "update")
+    await assign_revisions(context, [record], "update")
     field_update = {
         "updatedBy": str(context.author.id),
         "updatedAt": format_instant(context.saved_at),

@@ -2,8 +2,8 @@
 
 from typing import Any
 
-from purnama.records.changes import group_fields
-from purnama.records.content import dump_content, flatten_content, list_changed_fields
+from purnama.records.changes import list_changed_fields
+from purnama.records.content import dump_content, flatten_content
 from purnama.records.context import WriteContext
 from purnama.records.errors import RuleViolationError
 from purnama.records.models import Record
@@ -16,8 +16,7 @@ def list_changes(session: Record, content: dict[str, Any]) -> list[FieldChange]:
     previous_values, values = flatten_content(session.content), flatten_content(content)
     return [
         FieldChange(field=path, previous=previous_values.get(path), value=values.get(path))
-        for paths in group_fields(list_changed_fields(session.content, content))
-        for path in paths
+        for path in list_changed_fields(session.content, content)
     ]
 
 

@@ -18,8 +18,9 @@ router = APIRouter(tags=["sessions"])
 
 
 def build_session_view(session: Record, timeline: Timeline) -> SessionView:
+    is_postnatal = session.content["type"] == "PNC"
     ga_days = timeline.get_ga_days(datetime.fromisoformat(session.content["date"]))
-    return build_view(SessionView, session, ga_days=ga_days)
+    return build_view(SessionView, session, ga_days=None if is_postnatal else ga_days)
 
 
 async def load_session_view(db: AsyncSession, session: Record) -> SessionView:
