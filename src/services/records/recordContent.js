@@ -29,7 +29,9 @@ const isObject = (value) => typeof value === 'object' && value !== null;
 export function isEqual(a, b) {
   if (a === b) return true;
   if (!isObject(a) || !isObject(b)) return (a ?? null) === (b ?? null);
-  return Object.keys({ ...a, ...b }).every((key) => isEqual(a[key], b[key]));
+  for (const key in a) if (!isEqual(a[key], b[key])) return false;
+  for (const key in b) if (!(key in a) && b[key] != null) return false;
+  return true;
 }
 
 const omitEmptyValue = (key, value) => (value === null || value === '' ? undefined : value);

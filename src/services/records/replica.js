@@ -4,7 +4,7 @@ import { openOperationQueue } from '../storage/operationQueue';
 import { openRecordCache } from '../storage/recordCache';
 import { openSyncMetadata } from '../storage/syncMetadata';
 import { createRecordIndex } from './recordIndex';
-import { buildVisibleRecords } from './visibleRecords';
+import { buildSyncedRecord, buildVisibleRecords } from './visibleRecords';
 
 /**
  * Loads one user's working copy, and keeps its `index` of visible records equal to the cache plus
@@ -77,9 +77,8 @@ export async function openReplica({ storage, userId, onChange }) {
     waitForQueueWrites: () => runExclusive(() => {}),
 
     async storeServerRecords(records, checkpoint) {
-      const storedRecords = await cache.storeRecords(records, checkpoint);
+      const storedRecords = await cache.storeRecords(records.map(buildSyncedRecord), checkpoint);
       publishPatients(storedRecords.map((record) => record.patientId));
-      return storedRecords;
     },
 
     async clearServerRecords() {

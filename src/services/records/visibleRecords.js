@@ -37,7 +37,7 @@ function applyUpdate(record, { id, payload, createdAt }, userId) {
 
 function applyOperation(record, item, userId) {
   const action = getAction(item.operation);
-  if (action === 'create') return record ?? applyCreate(item, userId);
+  if (action === 'create') return record ?? orderObservations(applyCreate(item, userId));
   return record && action === 'update' ? applyUpdate(record, item.operation, userId) : record;
 }
 
@@ -54,20 +54,22 @@ function markPending(record, { failure }, resolveId) {
   return pendingRecord;
 }
 
+/** The server keeps a labour's observations in the order of their arrival. */
 function orderObservations(record) {
   const observations = record.fields?.observations;
   if (!observations) return record;
   return { ...record, fields: { ...record.fields, observations: sortObservations(observations) } };
 }
 
+/** Returns the visible form of a server record. It is cached, so the start copies no record. */
+export function buildSyncedRecord(serverRecord) {
+  const flags = { isPending: false, needsAttention: false, syncErrors: NO_ERRORS };
+  return orderObservations({ ...serverRecord, ...flags });
+}
+
 /** Returns one patient's records as the user sees them: the server state plus her queue `items`. */
 export function buildVisibleRecords({ serverRecords, items, userId, resolveId }) {
-  const records = serverRecords.map((record) => ({
-    ...record,
-    isPending: false,
-    needsAttention: false,
-    syncErrors: NO_ERRORS,
-  }));
+  const records = serverRecords.slice();
   for (const item of items) {
     const id = resolveId(item.operation.recordId);
     const index = records.findIndex((record) => record.id === id);
@@ -75,5 +77,5 @@ export function buildVisibleRecords({ serverRecords, items, userId, resolveId })
     // An update has no record to apply to until the cache is downloaded.
     if (record) records[index < 0 ? records.length : index] = markPending(record, item, resolveId);
   }
-  return records.map(orderObservations);
+  return records;
 }

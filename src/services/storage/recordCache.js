@@ -9,10 +9,23 @@ const CHUNK_LENGTH = 64 * 1024;
 const CONCURRENT_READ_COUNT = 16;
 const INITIAL_CHECKPOINT = { cursor: null, hasDownloaded: false };
 
+/** Saves memory, because `JSON.parse` allocates every occurrence of an id separately. */
+function internIds(records) {
+  const ids = new Map();
+  const internId = (id) => ids.get(id) ?? ids.set(id, id).get(id);
+  records.forEach((record) => {
+    record.patientId = internId(record.patientId);
+    record.pregnancyId &&= internId(record.pregnancyId);
+    record.createdBy = internId(record.createdBy);
+    record.updatedBy = internId(record.updatedBy);
+  });
+  return records;
+}
+
 /** Returns the chunk stored under `names`, or null when it is unreadable. */
 async function readChunk(namespace, names) {
   const parts = await Promise.all(names.map((name) => namespace.readText(name).catch(() => null)));
-  return parts.includes(null) ? null : { names, records: JSON.parse(parts.join('')) };
+  return parts.includes(null) ? null : { names, records: internIds(JSON.parse(parts.join(''))) };
 }
 
 async function readCache(namespace) {
@@ -109,7 +122,8 @@ export async function openRecordCache(namespace) {
 
       // Rewriting the last chunk too keeps all the others full.
       const oldChunks = new Set(newerRecords.map(({ id }) => chunksByRecordId.get(id)));
-      oldChunks.add(chunks.at(-1)).delete(undefined);
+      if (newerById.size > 0) oldChunks.add(chunks.at(-1));
+      oldChunks.delete(undefined);
       const encodedRecords = Array.from(oldChunks)
         .flatMap((chunk) => chunk.records.filter(({ id }) => !newerById.has(id)))
         .concat(newerRecords)
