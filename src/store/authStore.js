@@ -95,12 +95,19 @@ async function applyAccount(account) {
   await signIn.userData.storeMembers(account.members);
 }
 
+/** The account is stored first, so one facility's queue is never sent with another's token. */
+async function renewSignIn({ account, ...tokens }) {
+  await applyAccount(account);
+  await storeTokens(tokens);
+  signIn.tokenSource.setTokens(tokens);
+}
+
 async function endSignIn(signOutReason) {
   const { tokenSource, userData } = signIn;
   await removeStoredSignIn();
   // Signing out works offline. The server then lets the token expire.
   if (!signOutReason) tokenSource.revokeTokens().catch(() => {});
-  tokenSource.clearTokens();
+  tokenSource.setTokens(null);
   signIn = null;
   useAuthStore.setState({ status: 'signedOut', account: null, signOutReason });
   await closeUserData(userData);
@@ -115,11 +122,7 @@ function createSignIn(initialTokens, userData) {
     apiUrl,
     initialTokens,
     onRefusal: (reason) => runForSignIn(newSignIn, () => endSignIn(reason)),
-    onRefresh: (response) =>
-      runForSignIn(newSignIn, async () => {
-        await storeTokens(response);
-        await applyAccount(response.account);
-      }),
+    onRefresh: (response) => runForSignIn(newSignIn, () => renewSignIn(response)),
   });
   newSignIn.apiClient = createUserClient(apiUrl, newSignIn.tokenSource);
   return newSignIn;
@@ -143,10 +146,12 @@ export function restoreSignIn() {
   });
 }
 
+/** For the signed-in user, as after a password change, it replaces only the tokens and account. */
 export function completeSignIn({ account, ...tokens }) {
   return runExclusive(async () => {
-    const platform = getPlatform();
+    if (getAccount()?.user.id === account.user.id) return renewSignIn({ account, ...tokens });
     if (signIn) await endSignIn(null);
+    const platform = getPlatform();
     await eraseCaches(platform, account.user);
     const userData = await openUserData(platform, account.user);
     await userData.storeMembers(account.members);

@@ -124,6 +124,23 @@ test("a refresh response that arrives after sign-out does not replace the next u
   expect(await phone.app.getAccessToken()).toBe('next-user');
 });
 
+test('new tokens of the signed-in user keep her cache', async () => {
+  await phone.app.getUserCache().writeItem('ctgs', [1]);
+
+  await phone.signIn(rotateTokens().data);
+
+  expect(await phone.app.getUserCache().readItem('ctgs')).toEqual([1]);
+});
+
+test('the refusal of a token that a password change has replaced is ignored', async () => {
+  expireAccessToken(async (config) => {
+    await phone.signIn(rotateTokens().data);
+    throwHttpError(config, 401, { code: 'invalid_token' });
+  });
+
+  await expect(sendRequest()).resolves.toMatchObject({ data: { isOk: true } });
+});
+
 describe('after a change of facility', () => {
   async function setFacility(facilityId) {
     const { account } = signInResponse;

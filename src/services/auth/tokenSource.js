@@ -2,10 +2,7 @@ import { ApiError, createPublicClient } from '../../api';
 
 const SIGN_OUT_REASON_BY_CODE = { invalid_token: 'expired', access_removed: 'removed' };
 
-/**
- * Holds the tokens of one sign-in. `onRefresh(response)` must persist a rotated pair; the pair is
- * used only afterwards, so a failed write equals a lost response, which the server tolerates.
- */
+/** Holds the tokens of one sign-in. `onRefresh(response)` stores a new pair and calls `setTokens`. */
 export function createTokenSource({ apiUrl, initialTokens, onRefresh, onRefusal }) {
   const publicClient = createPublicClient(apiUrl);
   let tokens = initialTokens;
@@ -18,13 +15,16 @@ export function createTokenSource({ apiUrl, initialTokens, onRefresh, onRefusal 
 
   async function requestTokens() {
     const { refreshToken } = getTokens();
+    // The answer is obsolete after a sign-out, or after a password change has replaced the tokens.
+    const isObsolete = () => tokens?.refreshToken !== refreshToken;
     try {
       const { data } = await publicClient.post('/auth/refresh', { refreshToken });
       // A captive portal answers 200 with its own page.
       if (!data?.refreshToken) throw new ApiError({ code: 'network' });
+      if (isObsolete()) return;
       await onRefresh(data);
-      if (tokens) tokens = data;
     } catch (error) {
+      if (isObsolete()) return;
       const reason = SIGN_OUT_REASON_BY_CODE[error.code];
       if (reason) await onRefusal(reason);
       throw error;
@@ -45,8 +45,9 @@ export function createTokenSource({ apiUrl, initialTokens, onRefresh, onRefusal 
     revokeTokens: () =>
       publicClient.post('/auth/logout', { refreshToken: getTokens().refreshToken }),
 
-    clearTokens() {
-      tokens = null;
+    /** With null, every later call of this sign-in rejects. */
+    setTokens(newTokens) {
+      tokens = newTokens;
     },
   };
 }
