@@ -34,7 +34,9 @@ def parse_samples(content: bytes) -> list[Sample]:
         raise InvalidFieldError("file", "empty_file", "file is empty")
     try:
         # Given bytes, json.loads decodes UTF-8, UTF-16 and UTF-32, with or without a BOM.
-        return TraceFile.model_validate(json.loads(content)).samples
+        # parse_constant reads NaN and Infinity, which some encoders write for a gap, as null.
+        document = json.loads(content, parse_constant=lambda name: None)
+        return TraceFile.model_validate(document).samples
     except ValidationError as error:
         errors = [build_field_error(("file", *detail["loc"]), detail) for detail in error.errors()]
         raise InvalidFieldsError(*errors) from error
