@@ -3,17 +3,21 @@ import { showSnackbar } from './feedbackStore';
 import { saveChanges } from './recordsStore';
 
 /**
- * Saves the `changes` of a one-tap action. A snackbar shows the optional `message` and `action`, or
- * the failure with a retry. Resolves to whether the changes were stored.
+ * Runs the storage write of a one-tap action. A snackbar shows the optional `message` and `action`,
+ * or the failure with a retry. Resolves to whether the write succeeded.
  */
-export async function saveWithFeedback(changes, message, action) {
+export async function runWithFeedback(writeData, message, action) {
   try {
-    await saveChanges(changes);
+    await writeData();
   } catch {
-    const onPress = () => saveWithFeedback(changes, message, action);
+    const onPress = () => runWithFeedback(writeData, message, action);
     showSnackbar(t('errors.save_failed'), { label: t('common.retry'), onPress });
     return false;
   }
   if (message) showSnackbar(message, action);
   return true;
+}
+
+export function saveWithFeedback(changes, message, action) {
+  return runWithFeedback(() => saveChanges(changes), message, action);
 }

@@ -1,1 +1,97 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  lastSync: 'Last sync: %{time}',
+  neverSynced: 'Not synced yet',
+  pending: 'Not sent yet',
+  pendingByPatient: 'Waiting to be sent',
+  explanation: 'Records are saved on this phone first and sent whenever there is a connection.',
+  serverError: 'The server has a problem. Your records stay on this phone and will be sent later.',
+  unreadable: {
+    one: '%{count} unsent entry cannot be read on this phone. It is kept. Check your latest records and enter what is missing.',
+    other:
+      '%{count} unsent entries cannot be read on this phone. They are kept. Check your latest records and enter what is missing.',
+  },
+  attentionCount: {
+    one: '%{count} record needs your decision before it can be sent.',
+    other: '%{count} records need your decision before they can be sent.',
+  },
+  review: 'Review',
+  sendAgain: 'Send again',
+  thisPhone: 'On this phone',
+  unknownPatient: 'Patient not downloaded yet',
+  statuses: {
+    attention: 'Some records need you',
+    offline: 'No connection',
+    syncing: 'Syncing…',
+    failed: 'Sync did not finish',
+    pending: 'Waiting to sync',
+    synced: 'Everything is synced',
+  },
+  recordTypes: {
+    patient: 'Patient details',
+    pregnancy: 'Pregnancy details',
+    session: '%{type} session',
+    manualRisk: 'Risk factor',
+    visit: 'Visit',
+    referral: 'Referral',
+  },
+  kinds: {
+    conflict: 'Different values.',
+    duplicate: 'Already recorded.',
+    rejected: 'Not accepted.',
+  },
+  actions: { conflict: 'Choose values', duplicate: 'Compare', rejected: 'Correct' },
+  download: {
+    title: 'Downloading records',
+    progress: '%{downloadedCount} of %{totalCount}. An interrupted download continues by itself.',
+    incomplete: 'Records not downloaded yet',
+    offline: "Connect to the internet to download your facility's records.",
+  },
+  clock: {
+    title: "The phone's clock is wrong.",
+    message:
+      "It shows %{time}. Gestational age depends on it, so correct it in the phone's settings.",
+  },
+  discard: {
+    action: 'Discard',
+    question: 'Discard unsent changes?',
+    message: 'These unsent changes are removed for good:',
+    done: 'Changes discarded',
+  },
+  conflict: {
+    title: 'Choose the right value',
+    summary: 'This record was also changed on another phone.',
+    explanation: 'These entries were changed on two phones. Your other changes are kept.',
+    emptyValue: 'Empty',
+    reveal: 'Show both results',
+    required: 'Choose one of the two values.',
+    save: 'Save choices',
+    saved: 'Choices saved',
+    reason: 'Chosen between the values of two phones',
+  },
+  duplicate: {
+    title: 'Recorded twice?',
+    explanation: 'If both are the same, they are joined and no entry is lost.',
+    existing: 'Already at the facility',
+    differs: 'differs',
+    notDownloaded: 'The other record is not on this phone yet. Sync, then compare again.',
+    merged: 'Records joined',
+    summaries: {
+      patient: 'Your facility already has a patient with this NIK.',
+      pregnancy: 'She already has an open pregnancy.',
+      session: 'This pregnancy already has a labour record.',
+    },
+    confirmations: {
+      patient: 'Same woman, join',
+      pregnancy: 'Same pregnancy, join',
+      session: 'Same labour, join',
+    },
+    corrections: {
+      patient: 'Another woman, correct the NIK',
+      pregnancy: 'No, open the earlier one to close it',
+      session: 'No, correct my record',
+    },
+  },
+  errors: { immutable: 'This cannot be changed once it is saved.' },
+};
