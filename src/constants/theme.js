@@ -10,6 +10,7 @@ export const COLORS = {
   onSolid: '#FFFFFF',
   ring: '#4A90E2',
   secondSeries: '#6A4FB6',
+  lightSeries: '#A8CEFF',
   referenceBand: '#DFECE0',
   logoCenter: '#FF9A9E',
   backdrop: '#2E3A5980',

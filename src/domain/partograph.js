@@ -41,6 +41,17 @@ function listPoints(observations, field, startedAt) {
     .filter(({ hours }) => hours >= 0);
 }
 
+/** Returns the FHR and contraction points from `startedAt` on, which the latent phase has too. */
+export function getMonitoringPoints(session, startedAt) {
+  const observations = listObservations(session);
+  return {
+    startedAt,
+    fhrPoints: listPoints(observations, 'fhrBpm', startedAt),
+    secondFhrPoints: listPoints(observations, 'secondFetusFhrBpm', startedAt),
+    contractionPoints: listPoints(observations, 'contractionCount', startedAt),
+  };
+}
+
 function createLine(startDilationCm, delayHours) {
   return [
     { hours: delayHours, value: startDilationCm },
@@ -64,11 +75,8 @@ export function getPartograph(session) {
   const delayMs = Math.round((lastPoint.hours - (lastPoint.value - start.dilationCm)) * HOUR_MS);
   const delayHours = delayMs / HOUR_MS;
   return {
-    startedAt,
+    ...getMonitoringPoints(session, startedAt),
     dilationPoints,
-    fhrPoints: listPoints(observations, 'fhrBpm', startedAt),
-    secondFhrPoints: listPoints(observations, 'secondFetusFhrBpm', startedAt),
-    contractionPoints: listPoints(observations, 'contractionCount', startedAt),
     descentPoints: listPoints(observations, 'descentFifths', startedAt),
     alertLine: createLine(start.dilationCm, 0),
     actionLine: createLine(start.dilationCm, ACTION_LINE_DELAY_HOURS),

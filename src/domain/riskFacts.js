@@ -6,7 +6,7 @@ import { findLatestMeasurement } from './measurements';
 
 const PROTEINURIA_GRADES = { negative: 0, trace: 0, '+1': 1, '+2': 2, '+3': 3, '+4': 4 };
 
-const OPERATORS = {
+export const OPERATORS = {
   '<': (value, threshold) => value < threshold,
   '>': (value, threshold) => value > threshold,
   '>=': (value, threshold) => value >= threshold,
