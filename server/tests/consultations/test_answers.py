@@ -1,8 +1,8 @@
+from tests.support.auth_flows import get_error
 from tests.support.ctg import (
     ANSWER,
     STARTED_AT,
     fetch_consultation,
-    get_error,
     list_ids,
     send_action,
 )

@@ -1,12 +1,12 @@
 import asyncio
 import json
 
+from tests.support.auth_flows import get_error
 from tests.support.ctg import (
     ANSWER,
     create_consultation,
     fetch_consultation,
     fetch_json,
-    get_error,
     list_ids,
     send_action,
     send_message,

@@ -1,6 +1,7 @@
 import asyncio
 
-from tests.support.ctg import fetch_consultation, fetch_json, get_error, send_action, send_message
+from tests.support.auth_flows import get_error
+from tests.support.ctg import fetch_consultation, fetch_json, send_action, send_message
 from tests.support.records import create_id, list_errors
 
 

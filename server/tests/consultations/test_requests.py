@@ -1,9 +1,9 @@
 import asyncio
 
+from tests.support.auth_flows import get_error
 from tests.support.ctg import (
     create_consultation,
     fetch_json,
-    get_error,
     list_ids,
     send_consultation_request,
     send_link,

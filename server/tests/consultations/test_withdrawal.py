@@ -1,10 +1,10 @@
 import pytest
 
+from tests.support.auth_flows import get_error
 from tests.support.ctg import (
     ANSWER,
     fetch_consultation,
     fetch_json,
-    get_error,
     list_audit_actions,
     list_ids,
     send_action,

@@ -5,11 +5,11 @@ import pytest
 
 from purnama.ctg import intake
 from purnama.ctg.analysis import analyze_trace
+from tests.support.auth_flows import get_error
 from tests.support.ctg import (
     build_samples,
     encode_samples,
     fetch_json,
-    get_error,
     list_ids,
     send_upload,
     upload_ctg,

@@ -78,10 +78,6 @@ async def send_message(api, consultation, text="Ketuban sudah pecah?", message_i
     return await send_action(api, consultation, "messages", body)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 async def list_audit_actions(session_factory, api, resource_id):
     query = select(AuditEvent.action).filter_by(user_id=api.user.id, resource_id=resource_id)
     async with session_factory() as db:
