@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -40,11 +41,13 @@ async def wait_until(get_value):
 
 @contextmanager
 def run_process(*command, **options):
-    with subprocess.Popen([str(argument) for argument in command], **options) as process:
+    arguments = [str(argument) for argument in command]
+    with subprocess.Popen(arguments, process_group=0, **options) as process:
         try:
             yield
         finally:
-            process.kill()
+            # The group includes the worker's child process, Celery beat.
+            os.killpg(process.pid, signal.SIGKILL)
 
 
 @pytest.fixture(scope="module")
