@@ -1,10 +1,13 @@
 // `npm run dev`: prepares the database, then runs the API, the worker, Expo and the preview.
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import { concurrently } from 'concurrently';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
+
+// The package exports only a CommonJS entry.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const API_PORT = 8000;
 const EXPO_PORT = 8081;
