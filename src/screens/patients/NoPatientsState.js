@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '../../components/States';
+import { t } from '../../i18n';
+
+export function NoPatientsState({ isFacilityEmpty }) {
+  const navigation = useNavigation();
+  const textKey = isFacilityEmpty ? 'patients.empty.facility' : 'patients.empty.active';
+  return (
+    <EmptyState
+      icon="pregnant-woman"
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+      action={{
+        icon: 'add',
+        label: t(`${textKey}.action`),
+        onPress: () => navigation.navigate('PatientForm', {}),
+      }}
+    />
+  );
+}
