@@ -1,1 +1,3 @@
-export const CONSULTATION_ROUTES = {};
+import { CtgListScreen } from '../ctg/CtgListScreen';
+
+export const CONSULTATION_ROUTES = { CtgList: CtgListScreen };

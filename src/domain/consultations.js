@@ -1,0 +1,28 @@
+import { findLatest, MINUTE_MS, toTimestamp } from './calendarDates';
+
+export const OVERDUE_AFTER_MINUTES = 15;
+
+export const isAwaitingAnswer = ({ status }) => status === 'open' || status === 'claimed';
+
+export const canSendMessage = ({ status }) => status !== 'closed' && status !== 'withdrawn';
+
+/** A closed thread is unread only for the midwife who asked, so colleagues inherit no backlog. */
+export function isUnread({ status, unreadCount, midwife }, userId) {
+  if (unreadCount === 0 || status === 'withdrawn') return false;
+  return status !== 'closed' || midwife.id === userId;
+}
+
+/** Returns the completed minutes from the request to the timestamp `nowMs`. */
+export function getWaitingMinutes({ createdAt }, nowMs) {
+  return Math.max(0, Math.floor((nowMs - toTimestamp(createdAt)) / MINUTE_MS));
+}
+
+export function isAnswerOverdue(consultation, waitingMinutes) {
+  return isAwaitingAnswer(consultation) && waitingMinutes >= OVERDUE_AFTER_MINUTES;
+}
+
+/** Returns the conclusion of the episode's latest trace that has one, unless it was withdrawn. */
+export function findLatestConclusion({ ctgConclusions }) {
+  const conclusions = ctgConclusions.filter(({ isWithdrawn }) => !isWithdrawn);
+  return findLatest(conclusions, 'recordedAt');
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { SPACING } from '../../constants/theme';
+import { isAwaitingAnswer, isUnread } from '../../domain/consultations';
+import { useWaitingMinutes } from '../../hooks/useWaitingMinutes';
+import { t } from '../../i18n';
+import { formatGestationalAge, joinParts } from '../../i18n/format';
+import { useAuthStore } from '../../store/authStore';
+import { ConclusionChip } from '../ctg/Conclusion';
+import { formatInstant } from '../ctg/ctgText';
+import { formatWaitingTime } from './consultationText';
+import { StatusChip } from './StatusChip';
+
+export function ConsultationRow({ consultation }) {
+  const navigation = useNavigation();
+  const userId = useAuthStore((state) => state.account?.user.id);
+  const waitingMinutes = useWaitingMinutes(consultation);
+  const { patientName, conclusion, unreadCount } = consultation;
+  const time = isAwaitingAnswer(consultation)
+    ? formatWaitingTime(waitingMinutes)
+    : formatInstant(consultation.updatedAt);
+
+  return (
+    <ListRow
+      leading={<Avatar name={patientName} />}
+      title={patientName}
+      subtitle={joinParts(formatGestationalAge(consultation.gaDays), time)}
+      onPress={() => navigation.navigate('Consultation', { consultationId: consultation.id })}
+    >
+      <AppText variant="secondary" numberOfLines={1}>
+        {consultation.question}
+      </AppText>
+      <Row gap="xs" isWrapping style={styles.chips}>
+        <StatusChip status={consultation.status} />
+        {conclusion && <ConclusionChip conclusion={conclusion} />}
+        {isUnread(consultation, userId) && (
+          <Chip
+            tone="accent"
+            icon="mark-chat-unread"
+            label={t('consultations.unreadCount', { count: unreadCount })}
+          />
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+export function ConsultationCard({ consultation }) {
+  return (
+    <Card isCompact>
+      <ConsultationRow consultation={consultation} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginTop: SPACING.xs },
+});

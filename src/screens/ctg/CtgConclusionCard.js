@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { findLatestConclusion } from '../../domain/consultations';
+import { t } from '../../i18n';
+import { joinParts } from '../../i18n/format';
+import { ConclusionPanel, formatReferralReason, ReferralButton } from './Conclusion';
+import { formatInstant } from './ctgText';
+
+/** The latest conclusion on the patient's record, which is synced and so readable offline. */
+export function CtgConclusionCard({ episode }) {
+  const navigation = useNavigation();
+  const record = findLatestConclusion(episode);
+  if (!record) return null;
+
+  const { consultationId, conclusion, advice } = record;
+  return (
+    <Card>
+      <ListRow
+        icon="monitor-heart"
+        tone="accent"
+        title={t('consultations.conclusionTitle')}
+        subtitle={joinParts(formatInstant(record.recordedAt), record.obstetricianName)}
+        onPress={() => navigation.navigate('Consultation', { consultationId })}
+      />
+      <ConclusionPanel conclusion={conclusion} advice={advice} />
+      <ReferralButton pregnancyId={episode.pregnancy.id} reason={formatReferralReason(record)} />
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { CardList } from '../../components/CardList';
+import { Column } from '../../components/Layout';
+import { SPACING } from '../../constants/theme';
+import { NoDataState, StaleDataBanner } from './ServerStates';
+
+/** A CardList of the items of `query` below `header`, with its loading, error and offline states. */
+export function ServerList({ query, header, emptyState, ...listProps }) {
+  const hasHeader = Boolean(header || (query.data && query.error));
+  return (
+    <CardList
+      data={query.data ?? []}
+      keyExtractor={(item) => item.id}
+      onRefresh={query.refetch}
+      onEndReached={query.loadNextPage}
+      ListHeaderComponent={
+        <Column gap="sm" style={hasHeader && styles.header}>
+          <StaleDataBanner query={query} />
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={query.data ? emptyState : <NoDataState query={query} />}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+});
