@@ -8,7 +8,8 @@ export const zPhoneNumber = z.string().refine(isPhoneNumber, 'invalid_phone');
 
 const WRAPPER_TYPES = ['optional', 'nullable', 'default'];
 
-function findFieldSchema(schema, path) {
+/** Returns the schema at the keys `path` of `schema`, without its optional and default wrappers. */
+export function findFieldSchema(schema, path) {
   if (WRAPPER_TYPES.includes(schema.type)) return findFieldSchema(schema.unwrap(), path);
   if (path.length === 0) return schema;
   return findFieldSchema(schema.element ?? schema.shape[path[0]], path.slice(1));

@@ -19,7 +19,8 @@ function hasFinding(values) {
   );
 }
 
-function findValueErrors({ bpSys, bpDia, fhrBpm, isFhrNotHeard }, prefix) {
+/** Returns the errors between the values of one reading, with `prefix` before each field. */
+export function findValueErrors({ bpSys, bpDia, fhrBpm, isFhrNotHeard }, prefix = '') {
   return collectErrors([
     [`${prefix}bpSys`, 'systolic_required', bpDia != null && bpSys == null],
     [`${prefix}bpSys`, 'bp_order', bpDia != null && bpSys != null && bpSys <= bpDia],
