@@ -25,6 +25,7 @@ export function InputField({
   trailing,
   parseText,
   formatValue = String,
+  onFocusChange,
   style,
   ...inputProps
 }) {
@@ -39,8 +40,14 @@ export function InputField({
     setValue(parseText(text));
   }
 
+  function handleFocus() {
+    setIsFocused(true);
+    onFocusChange?.(true);
+  }
+
   function handleBlur() {
     setIsFocused(false);
+    onFocusChange?.(false);
     if (value !== null) validateValue();
   }
 
@@ -70,7 +77,7 @@ export function InputField({
           aria-label={label}
           value={parseText(typedText) === value ? typedText : formattedValue}
           onChangeText={handleChangeText}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           placeholderTextColor={COLORS.placeholder}
           style={[
