@@ -1,1 +1,6 @@
-export const SESSION_ROUTES = {};
+import { SessionFormScreen } from './SessionFormScreen';
+import { withRecords } from './withRecords';
+
+export const SESSION_ROUTES = {
+  SessionForm: withRecords(SessionFormScreen),
+};

@@ -1,0 +1,79 @@
+import { Card } from '../../components/Card';
+import { CheckboxField } from '../../components/form/CheckboxField';
+import { FieldRow } from '../../components/form/Field';
+import { TextField } from '../../components/form/TextField';
+import { t } from '../../i18n';
+import { getFieldLabel } from '../../i18n/clinicalText';
+import { formatNumber, formatShortDate } from '../../i18n/format';
+import { ChoiceField } from './form/ChoiceField';
+import { DangerSignsCard } from './form/DangerSignsCard';
+import { FhrField, FhrNotHeardField, SecondFhrField } from './form/FhrFields';
+import { FindingBanners } from './form/FindingBanners';
+import { MeasurementField } from './form/MeasurementField';
+import { useReadingField } from './form/ReadingProvider';
+import { BloodPressureFields, PulseAndTemperatureFields } from './form/VitalFields';
+import { ScreeningCard } from './ScreeningCard';
+
+const WEIGHT_CHANGE_KEYS = { '-1': 'weightLoss', 0: 'weightUnchanged', 1: 'weightGain' };
+
+function formatWeightChange(weightKg, previous) {
+  const changeKg = weightKg - previous.value;
+  return t(`sessions.hints.${WEIGHT_CHANGE_KEYS[Math.sign(changeKg)]}`, {
+    change: formatNumber(Math.abs(changeKg)),
+    date: formatShortDate(previous.measuredAt),
+  });
+}
+
+function WeightField() {
+  const { value, schema, previous } = useReadingField('weightKg');
+  const hasChange = previous && schema.safeParse(value).success;
+  const hint = hasChange ? formatWeightChange(value, previous) : null;
+  return <MeasurementField field="weightKg" hint={hint} />;
+}
+
+export function AncFields() {
+  return (
+    <>
+      <Card title={t('sessions.sections.mother')}>
+        <BloodPressureFields />
+        <FieldRow>
+          <WeightField />
+          <MeasurementField field="muacCm" />
+        </FieldRow>
+        <FindingBanners fields={['muacCm']} />
+        <PulseAndTemperatureFields />
+      </Card>
+      <Card title={t('sessions.sections.fetus')}>
+        <FieldRow>
+          <MeasurementField field="fundalCm" />
+          <FhrField />
+        </FieldRow>
+        <FhrNotHeardField />
+        <FindingBanners fields={['fhrBpm', 'isFhrNotHeard']} />
+        <ChoiceField field="presentation" columnCount={3} />
+        <SecondFhrField />
+        <FindingBanners fields={['secondFetusFhrBpm']} />
+      </Card>
+      <Card title={t('sessions.sections.tests')}>
+        <MeasurementField field="hbGdl" />
+        <FindingBanners fields={['hbGdl']} />
+        <ChoiceField field="proteinuria" />
+        <FindingBanners fields={['proteinuria']} />
+        <ChoiceField field="oedema" />
+      </Card>
+      <ScreeningCard />
+      <DangerSignsCard />
+      <Card title={t('sessions.sections.care')}>
+        <MeasurementField field="ironTabletCount" />
+        <ChoiceField field="ttStatus" />
+        <CheckboxField
+          name="fields.isSeenByDoctor"
+          label={getFieldLabel('isSeenByDoctor')}
+          uncheckedValue={null}
+        />
+        <TextField name="fields.complaints" label={getFieldLabel('complaints')} multiline />
+        <TextField name="notes" label={getFieldLabel('notes')} multiline />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { zRecordUpdate } from '../../api/generated/schemas';
+import { findSessionErrors } from '../../domain/validation/sessionRules';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { getPlatform } from '../../services/platform';
+import { showSnackbar } from '../../store/feedbackStore';
+import { saveChanges } from '../../store/recordsStore';
+import {
+  buildSessionCreation,
+  buildSessionUpdate,
+  findReasonErrors,
+  readValidationClock,
+} from '../../store/sessionChanges';
+
+/** Returns the schema of a session form with the fields `shape`. */
+export function createFormSchema(shape) {
+  return z.object({
+    ...shape,
+    reason: zRecordUpdate.shape.reason,
+    isDateConfirmed: z.boolean().nullish(),
+  });
+}
+
+function findConfirmationErrors({ isDateConfirmed }, { serverDate }) {
+  const isMissing = serverDate && !isDateConfirmed;
+  return isMissing ? [{ field: 'isDateConfirmed', code: 'date_not_confirmed' }] : [];
+}
+
+/**
+ * A useRecordForm that creates a session of `episode`, or updates `session`.
+ *
+ * - `schema` comes from `createFormSchema`, and `normalizeValues(values)` runs before it.
+ * - `applyValues(values, session)` returns the session's top-level fields to store.
+ * - `findErrors(values, context)` replaces the rules of `findSessionErrors`, whose context it gets.
+ * - `onSaved(sessionId)` leaves the screen.
+ */
+export function useSessionForm({
+  draftKey,
+  episode,
+  session,
+  visitId,
+  schema,
+  createDefaultValues,
+  normalizeValues,
+  applyValues,
+  findErrors = (values, context) =>
+    findSessionErrors({ ...session, ...applyValues(values, session) }, context),
+  syncErrors = session?.syncErrors,
+  savedMessage,
+  onSaved,
+}) {
+  const [defaultValues] = useState(createDefaultValues);
+
+  // An update is relative to the session as the form opened it, so it undoes no concurrent edit.
+  function buildUpdate(values, { openedSession }) {
+    return {
+      session: { ...openedSession, syncErrors: session.syncErrors },
+      content: applyValues(values, openedSession),
+      reason: values.reason,
+    };
+  }
+
+  function findAllErrors(values, snapshot) {
+    const clock = readValidationClock();
+    const formErrors = session
+      ? findReasonErrors(buildUpdate(values, snapshot))
+      : findConfirmationErrors(values, clock);
+    return [...findErrors(values, { episode, ...clock }), ...formErrors];
+  }
+
+  function buildChanges(values, snapshot) {
+    if (session) return buildSessionUpdate(episode, buildUpdate(values, snapshot));
+    const { timeZone } = readValidationClock();
+    const content = applyValues(values, null);
+    return buildSessionCreation(episode, { id: snapshot.id, content, visitId, timeZone });
+  }
+
+  return useRecordForm({
+    draftKey,
+    createSnapshot: () => ({
+      id: session?.id ?? getPlatform().crypto.createId(),
+      openedSession: session,
+    }),
+    schema,
+    defaultValues,
+    buildContent: normalizeValues,
+    findErrors: findAllErrors,
+    syncErrors,
+    async onSave(values, snapshot) {
+      await saveChanges(buildChanges(values, snapshot));
+      showSnackbar(savedMessage);
+      onSaved(snapshot.id);
+    },
+  });
+}

@@ -1,0 +1,113 @@
+// Builds the arguments of `saveChanges` for sessions, outcomes and closures, with their visits.
+import { isEarlier, toCalendarDate } from '../domain/calendarDates';
+import { getPregnancyStatus } from '../domain/pregnancyStatus';
+import { findVisitForSession, isVisitOpen, listVisitsToCancel } from '../domain/visits';
+import { t } from '../i18n';
+import { diffContent } from '../services/records/fieldChanges';
+import { extractContent } from '../services/records/recordContent';
+import { readClock } from './clockStore';
+import { useSyncStore } from './syncStore';
+
+/**
+ * Returns the clock that validates a clinical time. A time that the server has already passed is
+ * not in the future, so `now` is never before it. `serverDate` is set when the phone's date is.
+ */
+export function readValidationClock() {
+  const clock = readClock();
+  const { lastServerTime } = useSyncStore.getState();
+  if (!lastServerTime || !isEarlier(clock.now, lastServerTime)) return clock;
+  const serverDate = toCalendarDate(lastServerTime, clock.timeZone);
+  return {
+    ...clock,
+    now: new Date(lastServerTime),
+    ...(clock.today < serverDate && { serverDate }),
+  };
+}
+
+export function acceptsNewSessions({ patient, pregnancy }) {
+  return !patient.archived && !pregnancy.closedOn;
+}
+
+function isRejected(session) {
+  return session.syncErrors?.length > 0;
+}
+
+/** Returns whether `content` amends `session`. Filling an empty field of a labour does not. */
+function isAmendment(session, content) {
+  const changes = diffContent(
+    extractContent('session', session),
+    extractContent('session', { ...session, ...content }),
+  );
+  return changes.some(({ previous }) => session.type !== 'INC' || previous !== null);
+}
+
+/** Returns whether a form that edits the stored `session` has a reason field. */
+export function asksForReason(session) {
+  return Boolean(session) && !isRejected(session);
+}
+
+/** Returns the `[{ field, code }]` of amending the stored `session` without a `reason`. */
+export function findReasonErrors({ session, content, reason }) {
+  const isMissing = !reason && asksForReason(session) && isAmendment(session, content);
+  return isMissing ? [{ field: 'reason', code: 'reason_required' }] : [];
+}
+
+function buildCancellations(visits, event) {
+  return listVisitsToCancel(visits, event).map((visit) => ({
+    record: visit,
+    content: { status: 'cancelled' },
+  }));
+}
+
+/** Creates the session `id` and completes the visit `visitId`, or else that day's planned visit. */
+export function buildSessionCreation(episode, { id, content, visitId, timeZone }) {
+  const visit =
+    episode.visits.find((candidate) => candidate.id === visitId && isVisitOpen(candidate)) ??
+    findVisitForSession(episode.visits, content, timeZone);
+  const completions = visit ? [{ record: visit, content: { status: 'done', sessionId: id } }] : [];
+  return [{ recordType: 'session', id, content }, ...completions];
+}
+
+/** A voided session counts nowhere, so its visit is due again unless that care has ended. */
+function buildVisitReopenings(episode, session) {
+  const isPostnatal = getPregnancyStatus(episode) === 'postnatal';
+  return episode.visits
+    .filter((visit) => visit.sessionId === session.id)
+    .map((visit) => {
+      const isObsolete = !acceptsNewSessions(episode) || (isPostnatal && visit.kind === 'ANC');
+      const status = isObsolete ? 'cancelled' : 'planned';
+      return { record: visit, content: { status, sessionId: null } };
+    });
+}
+
+/** Updates `session`. A new delivery cancels the planned ANC visits. */
+export function buildSessionUpdate(episode, { session, content, reason }) {
+  const isNewDelivery = content.fields?.deliveredAt && !session.fields.deliveredAt;
+  // The server requires a reason also for the correction of a rejected update.
+  const needsDefaultReason = !reason && isRejected(session) && isAmendment(session, content);
+  return [
+    {
+      record: session,
+      content,
+      reason: needsDefaultReason ? t('sessions.reason.rejected') : reason,
+    },
+    ...(isNewDelivery ? buildCancellations(episode.visits, 'delivery') : []),
+    ...(content.voided ? buildVisitReopenings(episode, session) : []),
+  ];
+}
+
+/** Sets the `outcome` of `pregnancy` and cancels the planned ANC visits. */
+export function buildOutcomeUpdate(episode, { pregnancy, outcome }) {
+  return [
+    { record: pregnancy, content: { outcome } },
+    ...buildCancellations(episode.visits, 'delivery'),
+  ];
+}
+
+/** Closes `pregnancy` with `{ closedOn, closureReason }` and cancels every planned visit. */
+export function buildClosure(episode, { pregnancy, closure }) {
+  return [
+    { record: pregnancy, content: closure },
+    ...buildCancellations(episode.visits, 'closure'),
+  ];
+}
