@@ -17,9 +17,9 @@ def get_password_hash() -> str:
     return hash_secret(PASSWORD, build_dev_settings(bcrypt_rounds=4))
 
 
-async def create_facility(db: AsyncSession) -> Facility:
+async def create_facility(db: AsyncSession, time_zone: str = "Asia/Jakarta") -> Facility:
     facility = Facility(
-        name="Puskesmas Sukamaju", type="puskesmas", district="Garut", time_zone="Asia/Jakarta"
+        name="Puskesmas Sukamaju", type="puskesmas", district="Garut", time_zone=time_zone
     )
     db.add(facility)
     await db.flush()

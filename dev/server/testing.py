@@ -11,6 +11,7 @@ from sqlalchemy import Column, Integer, MetaData, Table, Text, select
 from dev.server.accounts import PASSWORD, create_facility, create_user
 from dev.server.environment import build_dev_settings, prepare_database
 from dev.server.gateways import create_fake_gateways
+from dev.server.seed import COLLEAGUE, OBSTETRICIAN, seed_demo_data
 from purnama.accounts.schemas import Language, Role
 from purnama.app import create_app
 from purnama.auth.destinations import normalize_destination
@@ -43,11 +44,17 @@ class AccountOptions(ApiModel):
     name: Name = "Ayu Lestari"
     facility_id: UUID | None = None
     language: Language = "id"
+    time_zone: str = "Asia/Jakarta"
+    has_demo_data: bool = False
 
 
 class CreatedAccount(SignInResponse):
     email: str
     password: str
+
+
+def generate_email() -> str:
+    return f"{uuid4().hex[:12]}@example.com"
 
 
 @router.post("/accounts")
@@ -59,14 +66,18 @@ async def create_account(options: AccountOptions, db: Database) -> CreatedAccoun
         facility = await db.get_one(Facility, options.facility_id)
         is_manager = options.role == "admin"
     else:
-        facility, is_manager = await create_facility(db), True
+        facility, is_manager = await create_facility(db, options.time_zone), True
     user = await create_user(
         db,
         facility,
-        email=f"{uuid4().hex[:12]}@example.com",
+        email=generate_email(),
         can_manage_facility=is_manager,
         **options.model_dump(include={"role", "name", "language"}),
     )
+    if options.has_demo_data:
+        colleague = await create_user(db, facility, **COLLEAGUE | {"email": generate_email()})
+        obstetrician = await create_user(db, None, **OBSTETRICIAN | {"email": generate_email()})
+        await seed_demo_data(db, user, colleague, obstetrician)
     sign_in = await start_sign_in(db, user, settings)
     return CreatedAccount(**dict(sign_in), email=user.email, password=PASSWORD)
 

@@ -45,7 +45,11 @@ export const test = baseTest.extend({
   /** `createAccount({ role, name, facilityId })` returns the sign-in response and credentials. */
   createAccount: async ({ language }, provide) => {
     await provide((options) =>
-      createTestAccount(process.env.E2E_API_URL, { language, ...options }),
+      createTestAccount(process.env.E2E_API_URL, {
+        language,
+        timeZone: process.env.TZ,
+        ...options,
+      }),
     );
   },
 
