@@ -1,4 +1,5 @@
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
+import { createFakeNotifications } from './fakeNotifications';
 import { nodeCrypto } from './nodeCrypto';
 
 function createEmitter() {
@@ -39,6 +40,7 @@ export function createTestPlatform(overrides) {
     crypto: nodeCrypto,
     network: createFakeNetwork(),
     appState: createFakeAppState(),
+    notifications: createFakeNotifications(),
     ...overrides,
   };
 }

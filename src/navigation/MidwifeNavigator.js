@@ -1,3 +1,4 @@
+import { useReminders } from '../hooks/useReminders';
 import { CONSULTATION_ROUTES } from '../screens/consultations/routes';
 import { PATIENT_ROUTES } from '../screens/patients/routes';
 import { PROFILE_ROUTES } from '../screens/profile/routes';
@@ -20,5 +21,6 @@ const ROUTES = {
 };
 
 export function MidwifeNavigator() {
+  useReminders();
   return <Stack routes={ROUTES} />;
 }

@@ -1,0 +1,26 @@
+import { Column } from '../../components/Layout';
+import { SwitchRow } from '../../components/SwitchRow';
+import { t } from '../../i18n';
+import { showSnackbar } from '../../store/feedbackStore';
+import { setRemindersEnabled, useRemindersStore } from '../../store/remindersStore';
+import { ReminderBanner } from './ReminderBanner';
+
+function handleChange(isEnabled) {
+  setRemindersEnabled(isEnabled).catch(() => showSnackbar(t('errors.save_failed')));
+}
+
+export function ReminderSettings() {
+  const isEnabled = useRemindersStore((state) => state.isEnabled);
+  return (
+    <Column gap="xs">
+      <SwitchRow
+        icon="notifications"
+        title={t('schedule.reminders.title')}
+        subtitle={t('schedule.reminders.timing')}
+        value={isEnabled}
+        onChange={handleChange}
+      />
+      <ReminderBanner />
+    </Column>
+  );
+}
