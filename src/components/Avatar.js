@@ -1,16 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, TONES } from '../constants/theme';
+import { listNameWords } from '../domain/names';
 import { AppText } from './AppText';
 
-/** Returns "RW" for "dr. Ratna Wijaya, SpOG": titles and degrees are not part of the name. */
+/** Returns "RW" for "dr. Ratna Wijaya, SpOG". */
 function getInitials(name) {
-  const words = name
-    .split(',')[0]
-    .replace(/^((dr|bd|bdn|hj|prof)\.\s*)+/i, '')
-    .trim()
-    .split(/\s+/);
-  return words
+  return listNameWords(name)
     .slice(0, 2)
     .map(([initial]) => initial)
     .join('')
