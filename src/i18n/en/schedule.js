@@ -5,6 +5,10 @@ export const schedule = {
   newVisit: 'Visit',
   addVisit: 'Schedule a visit',
   visitCount: { one: '1 visit', other: '%{count} visits' },
+  lateHeadings: {
+    overdue: 'Overdue since yesterday (%{total})',
+    missed: 'Missed visits (%{total})',
+  },
   showAll: 'Show all',
   showFewer: 'Show fewer',
   cancelled: 'Visit cancelled',
@@ -18,7 +22,7 @@ export const schedule = {
     day: 'No visits on this day',
     week: 'No visits this week',
     restOfWeek: 'No other visits this week',
-    message: 'Visits that you schedule appear here.',
+    message: 'Tap + Visit to schedule one.',
   },
   actions: {
     complete: 'Mark as done',
@@ -35,6 +39,7 @@ export const schedule = {
     save: 'Save visit',
     saved: 'Visit scheduled for %{date}',
     reminder: 'Remind me',
+    colleagueReminder: 'Remind %{name}',
     reminderPassed: 'The reminder time for this date has passed',
     remindersDisabled: 'Reminders are switched off in Profile',
     notesPlaceholder: 'For example: home visit, repeat Hb',

@@ -5,6 +5,10 @@ export const schedule = {
   newVisit: 'Kunjungan',
   addVisit: 'Jadwalkan kunjungan',
   visitCount: '%{count} kunjungan',
+  lateHeadings: {
+    overdue: 'Terlambat sejak kemarin (%{total})',
+    missed: 'Kunjungan terlewat (%{total})',
+  },
   showAll: 'Lihat semua',
   showFewer: 'Ringkas',
   cancelled: 'Kunjungan dibatalkan',
@@ -18,7 +22,7 @@ export const schedule = {
     day: 'Tidak ada kunjungan',
     week: 'Tidak ada kunjungan minggu ini',
     restOfWeek: 'Tidak ada kunjungan lain minggu ini',
-    message: 'Kunjungan yang Anda jadwalkan tampil di sini.',
+    message: 'Ketuk + Kunjungan untuk menjadwalkan.',
   },
   actions: {
     complete: 'Tandai selesai',
@@ -35,6 +39,7 @@ export const schedule = {
     save: 'Simpan kunjungan',
     saved: 'Kunjungan dijadwalkan %{date}',
     reminder: 'Ingatkan saya',
+    colleagueReminder: 'Ingatkan %{name}',
     reminderPassed: 'Waktu pengingat untuk tanggal ini sudah lewat',
     remindersDisabled: 'Pengingat dimatikan di Profil',
     notesPlaceholder: 'Misalnya: kunjungan rumah, cek ulang Hb',

@@ -1,1 +1,3 @@
-export const SCHEDULE_ROUTES = {};
+import { VisitFormScreen } from './VisitFormScreen';
+
+export const SCHEDULE_ROUTES = { VisitForm: VisitFormScreen };
