@@ -1,4 +1,4 @@
-import { findLatest, MINUTE_MS, toTimestamp } from './calendarDates';
+import { findLatest, isEarlier, MINUTE_MS, toTimestamp } from './calendarDates';
 
 export const OVERDUE_AFTER_MINUTES = 15;
 
@@ -10,6 +10,14 @@ export const canSendMessage = ({ status }) => status !== 'closed' && status !== 
 export function isUnread({ status, unreadCount, midwife }, userId) {
   if (unreadCount === 0 || status === 'withdrawn') return false;
   return status !== 'closed' || midwife.id === userId;
+}
+
+/** Returns whether all that is unread is messages. An unread answer takes precedence over them. */
+export function hasOnlyUnreadMessages({ unreadCount, messages, answeredAt }) {
+  const laterMessages = messages.filter(
+    ({ sentAt }) => !answeredAt || isEarlier(answeredAt, sentAt),
+  );
+  return unreadCount > 0 && unreadCount <= laterMessages.length;
 }
 
 /** Returns the completed minutes from the request to the timestamp `nowMs`. */

@@ -4,16 +4,19 @@ import { formatError } from '../i18n/format';
 import { showSnackbar } from '../store/feedbackStore';
 import { queryClient } from '../store/queryClient';
 
-/** Returns `{ runAction, isRunning }` for the async `action`. A snackbar explains its failure. */
-export function useServerAction(action) {
-  const { mutate, isPending } = useMutation(
+/**
+ * Returns `{ runAction, isRunning, error }` for the async `action`. A snackbar explains its failure,
+ * unless `hasSnackbar` is false.
+ */
+export function useServerAction(action, { hasSnackbar = true } = {}) {
+  const { mutate, isPending, error } = useMutation(
     {
       mutationFn: action,
       // By default an offline mutation waits, and would run unseen on reconnect.
       networkMode: 'always',
-      onError: (error) => showSnackbar(formatError(error)),
+      onError: (failure) => hasSnackbar && showSnackbar(formatError(failure)),
     },
     queryClient,
   );
-  return { runAction: (argument) => mutate(argument), isRunning: isPending };
+  return { runAction: mutate, isRunning: isPending, error };
 }

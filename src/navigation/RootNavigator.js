@@ -8,8 +8,9 @@ import { clearFeedback } from '../store/feedbackStore';
 import { useRecordsStore } from '../store/recordsStore';
 import { AuthNavigator } from './AuthNavigator';
 import { MidwifeNavigator } from './MidwifeNavigator';
+import { ObstetricianNavigator } from './ObstetricianNavigator';
 
-const NAVIGATORS_BY_ROLE = { midwife: MidwifeNavigator };
+const NAVIGATORS_BY_ROLE = { midwife: MidwifeNavigator, obstetrician: ObstetricianNavigator };
 
 /** Reopens the forms that were open when the app was killed or the sign-in expired. */
 function buildInitialState() {

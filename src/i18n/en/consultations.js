@@ -4,6 +4,7 @@ export const consultations = {
   homeTitle: 'CTG consultations',
   showAll: 'All',
   open: 'Open consultation',
+  openPatient: "Open the patient's record",
   status: {
     open: 'Open',
     claimed: 'Claimed',
@@ -34,7 +35,6 @@ export const consultations = {
     message: 'Do not delay a referral while you wait.',
   },
   offline: 'Sending needs a connection. Your text is kept.',
-  actionOffline: 'This needs a connection.',
   request: {
     title: 'Request consultation',
     question: 'Question for the obstetrician',
@@ -45,17 +45,16 @@ export const consultations = {
     send: 'Send request',
     sent: 'Request sent',
     continueAsMessage: 'Continue in that consultation',
-    pendingTitle: 'Some of her records are not sent yet',
+    pendingTitle: 'Some of her records are not sent yet.',
     pendingMessage:
-      "The obstetrician's summary will lack them. Put any important finding in your question.",
-    sendAnyway: 'Send anyway',
+      "The obstetrician's summary may lack them. Put any important finding in your question.",
   },
   messages: {
     title: 'Messages',
     unreadTitle: 'Messages (%{count})',
     placeholder: 'Write a message',
     send: 'Send message',
-    closed: 'This consultation is closed.',
+    closed: 'This consultation has ended.',
     unsent: 'This consultation has ended, so your text was not sent.',
   },
   withdraw: {
@@ -67,7 +66,6 @@ export const consultations = {
     done: 'Consultation withdrawn',
     noticeTitle: 'Withdrawn: wrong patient.',
     noticeMessage: 'Nothing in this consultation applies to her.',
-    relink: 'Link to the right patient',
   },
   inbox: {
     claims: 'Your consultations',
@@ -87,17 +85,24 @@ export const consultations = {
   },
   review: {
     trace: 'Trace',
+    answer: 'Your answer',
     patient: 'Patient',
     question: 'Question from %{name}',
-    release: 'Return to the queue',
-    releaseTitle: 'Return it to the queue?',
-    releaseMessage: 'Another obstetrician can then claim this consultation.',
-    releaseConfirm: 'Return',
-    released: 'Returned to the queue',
-    close: 'Close consultation',
-    closeTitle: 'Close this consultation?',
-    closeMessage: 'The midwife keeps your answer, but neither of you can send more messages.',
-    closed: 'Consultation closed',
+  },
+  release: {
+    action: 'Return to the queue',
+    title: 'Return it to the queue?',
+    message: 'Another obstetrician can then claim this consultation.',
+    confirm: 'Return',
+    done: 'Returned to the queue',
+  },
+  close: {
+    action: 'Close consultation',
+    title: 'Close this consultation?',
+    message: 'The midwife keeps your answer, but neither of you can send more messages.',
+    confirm: 'Close',
+    done: 'Consultation closed',
+    offline: 'Closing needs a connection.',
   },
   answer: {
     title: 'Write conclusion',

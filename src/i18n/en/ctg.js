@@ -59,6 +59,8 @@ export const ctg = {
   link: {
     title: 'Link to a patient',
     required: 'Link this trace to a patient before you request a consultation.',
+    choose: 'Choose the patient from whom this trace was recorded.',
+    openSync: 'Check sync',
     change: 'Change patient',
     remove: 'Remove link',
     removed: 'Link removed',
@@ -81,5 +83,4 @@ export const ctg = {
     ctg_not_linked: 'This trace is no longer linked to a patient. Go back and link it first.',
     ctg_link_changed: 'This trace is now linked to another patient. Go back and check the link.',
   },
-  openSync: 'Check sync',
 };

@@ -4,6 +4,7 @@ export const consultations = {
   homeTitle: 'Konsultasi CTG',
   showAll: 'Semua',
   open: 'Buka konsultasi',
+  openPatient: 'Buka catatan pasien',
   status: {
     open: 'Menunggu',
     claimed: 'Ditinjau',
@@ -34,7 +35,6 @@ export const consultations = {
     message: 'Jangan tunda rujukan karena menunggu jawaban.',
   },
   offline: 'Perlu koneksi untuk mengirim. Tulisan Anda tetap tersimpan.',
-  actionOffline: 'Tindakan ini memerlukan koneksi.',
   request: {
     title: 'Minta konsultasi',
     question: 'Pertanyaan untuk dokter SpOG',
@@ -45,17 +45,16 @@ export const consultations = {
     send: 'Kirim permintaan',
     sent: 'Permintaan terkirim',
     continueAsMessage: 'Lanjutkan di konsultasi itu',
-    pendingTitle: 'Ada catatan ibu yang belum terkirim',
+    pendingTitle: 'Ada catatan ibu yang belum terkirim.',
     pendingMessage:
-      'Catatan itu tidak masuk ringkasan untuk dokter. Tulis temuan penting dalam pertanyaan Anda.',
-    sendAnyway: 'Tetap kirim',
+      'Catatan itu mungkin tidak masuk ringkasan untuk dokter. Tulis temuan penting dalam pertanyaan Anda.',
   },
   messages: {
     title: 'Pesan',
     unreadTitle: 'Pesan (%{count})',
     placeholder: 'Tulis pesan',
     send: 'Kirim pesan',
-    closed: 'Konsultasi ini sudah ditutup.',
+    closed: 'Konsultasi ini sudah berakhir.',
     unsent: 'Konsultasi sudah berakhir, jadi tulisan Anda tidak terkirim.',
   },
   withdraw: {
@@ -67,7 +66,6 @@ export const consultations = {
     done: 'Konsultasi ditarik',
     noticeTitle: 'Ditarik: salah pasien.',
     noticeMessage: 'Isi konsultasi ini tidak berlaku untuk pasien ini.',
-    relink: 'Tautkan ke pasien yang benar',
   },
   inbox: {
     claims: 'Sedang Anda tangani',
@@ -87,17 +85,24 @@ export const consultations = {
   },
   review: {
     trace: 'Rekaman',
+    answer: 'Jawaban Anda',
     patient: 'Pasien',
     question: 'Pertanyaan dari %{name}',
-    release: 'Kembalikan ke antrean',
-    releaseTitle: 'Kembalikan ke antrean?',
-    releaseMessage: 'Dokter lain akan bisa mengambil konsultasi ini.',
-    releaseConfirm: 'Kembalikan',
-    released: 'Dikembalikan ke antrean',
-    close: 'Tutup konsultasi',
-    closeTitle: 'Tutup konsultasi ini?',
-    closeMessage: 'Bidan tetap bisa membaca jawaban Anda, tetapi pesan tidak bisa dikirim lagi.',
-    closed: 'Konsultasi ditutup',
+  },
+  release: {
+    action: 'Kembalikan ke antrean',
+    title: 'Kembalikan ke antrean?',
+    message: 'Dokter lain akan bisa mengambil konsultasi ini.',
+    confirm: 'Kembalikan',
+    done: 'Dikembalikan ke antrean',
+  },
+  close: {
+    action: 'Tutup konsultasi',
+    title: 'Tutup konsultasi ini?',
+    message: 'Bidan tetap bisa membaca jawaban Anda, tetapi pesan tidak bisa dikirim lagi.',
+    confirm: 'Tutup',
+    done: 'Konsultasi ditutup',
+    offline: 'Perlu koneksi untuk menutup konsultasi.',
   },
   answer: {
     title: 'Tulis kesimpulan',

@@ -59,6 +59,8 @@ export const ctg = {
   link: {
     title: 'Tautkan ke pasien',
     required: 'Tautkan rekaman ini ke pasien sebelum meminta konsultasi.',
+    choose: 'Pilih pasien pemilik rekaman ini.',
+    openSync: 'Periksa sinkronisasi',
     change: 'Ganti pasien',
     remove: 'Lepas tautan',
     removed: 'Tautan dilepas',
@@ -80,5 +82,4 @@ export const ctg = {
     ctg_not_linked: 'Rekaman ini tidak lagi tertaut ke pasien. Kembali, lalu tautkan dahulu.',
     ctg_link_changed: 'Rekaman ini kini tertaut ke pasien lain. Kembali, lalu periksa tautannya.',
   },
-  openSync: 'Periksa sinkronisasi',
 };

@@ -1,5 +1,6 @@
 // The states of a `query`, which is the result of useServerData or useServerList.
 import { Banner } from '../../components/Banner';
+import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/States';
 import { useIsOnline } from '../../hooks/useServerData';
 import { t } from '../../i18n';
@@ -26,6 +27,14 @@ export function NoDataState({ query, feature = 'ctg' }) {
       title={t(`${feature}.unavailable.title`)}
       message={t(`${feature}.unavailable.message`)}
     />
+  );
+}
+
+export function NoDataScreen({ query, feature = 'ctg' }) {
+  return (
+    <Screen title={t(`${feature}.title`)}>
+      <NoDataState query={query} feature={feature} />
+    </Screen>
   );
 }
 
