@@ -3,7 +3,7 @@ import { DOCTOR_REVIEW_GA_DAYS, EDD_GA_DAYS } from './gestation';
 import { listValidSessions } from './measurements';
 import { LAST_POSTNATAL_DAY } from './postnatal';
 
-const OUTCOME_PROMPT_GA_DAYS = 308;
+export const OUTCOME_PROMPT_GA_DAYS = 308;
 
 function createPregnancyEnd(details, { type, endedOn, endedAt, sessionId }) {
   return {

@@ -1,1 +1,9 @@
-export const PATIENT_ROUTES = {};
+import { RiskFactorsScreen } from '../risks/RiskFactorsScreen';
+import { PatientDetailScreen } from './PatientDetailScreen';
+import { PatientFormScreen } from './PatientFormScreen';
+
+export const PATIENT_ROUTES = {
+  PatientDetail: PatientDetailScreen,
+  PatientForm: PatientFormScreen,
+  RiskFactors: RiskFactorsScreen,
+};

@@ -1,0 +1,110 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Column, DividedList, Divider } from '../../components/Layout';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../constants/theme';
+import { toCalendarDate } from '../../domain/calendarDates';
+import { canStartNextPregnancy } from '../../domain/registration';
+import { useAssessment } from '../../hooks/useAssessment';
+import { useEpisode } from '../../hooks/useEpisodes';
+import { t } from '../../i18n';
+import { formatFieldValue, formatGpa } from '../../i18n/clinicalText';
+import { joinParts } from '../../i18n/format';
+import { useClockStore } from '../../store/clockStore';
+import { syncNow } from '../../store/syncStore';
+import { CtgConclusionCard } from '../ctg/CtgConclusionCard';
+import { ProgressLink } from '../progress/ProgressLink';
+import { ReferralCards } from '../referrals/ReferralCards';
+import { SuggestionBanners } from '../risks/SuggestionBanners';
+import { VisitSuggestionCard } from '../schedule/VisitSuggestionCard';
+import { GestationSummary } from './detail/GestationSummary';
+import { IdentityRow } from './detail/IdentityRow';
+import { AlertBanner, PromptBanner, RecordStateBanners } from './detail/PatientBanners';
+import { PatientFooter } from './detail/PatientFooter';
+import { PatientMenu } from './detail/PatientMenu';
+import { RiskSummary } from './detail/RiskSummary';
+import { SegmentPager } from './detail/SegmentPager';
+import { useCurrentEpisode } from './useCurrentEpisode';
+
+function formatSubtitle({ patient: { bloodType }, pregnancy }, { ageYears }) {
+  return joinParts(
+    formatFieldValue('ageYears', ageYears),
+    formatGpa(pregnancy),
+    bloodType && t('patients.detail.bloodType', { bloodType }),
+  );
+}
+
+function SummaryCard({ episode, assessment }) {
+  return (
+    <Card style={styles.summaryCard}>
+      <GestationSummary episode={episode} assessment={assessment} />
+      <Column>
+        <Divider />
+        <DividedList>
+          <RiskSummary pregnancyId={episode.pregnancy.id} assessment={assessment} />
+          <ProgressLink episode={episode} />
+          <IdentityRow episode={episode} />
+        </DividedList>
+      </Column>
+    </Card>
+  );
+}
+
+function PatientDetail({ episode }) {
+  const { patient, pregnancy, sessions } = episode;
+  const assessment = useAssessment(episode);
+  const isCurrent = useCurrentEpisode(patient.id) === episode;
+  const isUnderCare = !patient.archived && !pregnancy.closedOn;
+  const hasFooter =
+    isUnderCare || patient.archived || (isCurrent && canStartNextPregnancy(episode));
+  // Planning the next visit follows a session, so on that day its card precedes the summary.
+  const isSessionSavedToday = useClockStore(({ today, timeZone }) =>
+    sessions.some(({ createdAt }) => toCalendarDate(createdAt, timeZone) === today),
+  );
+
+  // A new session can raise an alert, which is shown at the top.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [sessions.length]);
+
+  return (
+    <Screen
+      title={patient.name}
+      subtitle={formatSubtitle(episode, assessment)}
+      headerTrailing={
+        <PatientMenu episode={episode} assessment={assessment} isCurrent={isCurrent} />
+      }
+      footer={hasFooter && <PatientFooter episode={episode} />}
+      onRefresh={syncNow}
+      scrollRef={scrollRef}
+    >
+      {isUnderCare && <AlertBanner pregnancyId={pregnancy.id} alerts={assessment.alerts} />}
+      <RecordStateBanners episode={episode} />
+      {isUnderCare && isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
+      {isUnderCare && <PromptBanner pregnancyId={pregnancy.id} assessment={assessment} />}
+      <SummaryCard episode={episode} assessment={assessment} />
+      {isUnderCare && <SuggestionBanners episode={episode} isMasked />}
+      <ReferralCards episode={episode} />
+      <CtgConclusionCard episode={episode} />
+      {isUnderCare && !isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
+      <SegmentPager episode={episode} />
+    </Screen>
+  );
+}
+
+export function PatientDetailScreen({ route }) {
+  const episode = useEpisode(route.params.pregnancyId);
+  return episode ? (
+    <PatientDetail key={episode.pregnancy.id} episode={episode} />
+  ) : (
+    <MissingRecordScreen />
+  );
+}
+
+const styles = StyleSheet.create({
+  summaryCard: { paddingBottom: SPACING.xs },
+});
