@@ -36,11 +36,6 @@ export const patients = {
     noMatchMessage: 'Try a part of her name, or a few digits of her NIK.',
   },
   empty: {
-    facility: {
-      title: 'No patients yet',
-      message: 'Enter her LMP to get her gestational age, EDD and risk factors. It works offline.',
-      action: 'Add your first patient',
-    },
     active: {
       title: 'No active patients',
       message: 'Women who are pregnant, in labour or postnatal appear here.',
@@ -107,7 +102,6 @@ export const patients = {
   },
   actions: {
     schedule: 'Schedule',
-    newSession: 'New session',
     continueLabour: 'Continue labour',
     edit: 'Edit patient',
     refer: 'Record referral',

@@ -40,12 +40,6 @@ export const patients = {
     noMatchMessage: 'Coba sebagian nama atau beberapa angka NIK.',
   },
   empty: {
-    facility: {
-      title: 'Belum ada pasien',
-      message:
-        'Isi HPHT, lalu usia kehamilan, HPL, dan faktor risiko dihitung otomatis. Bisa tanpa internet.',
-      action: 'Tambah pasien pertama',
-    },
     active: {
       title: 'Belum ada pasien aktif',
       message: 'Ibu hamil, bersalin, dan nifas akan tampil di sini.',
@@ -123,7 +117,6 @@ export const patients = {
   },
   actions: {
     schedule: 'Jadwalkan',
-    newSession: 'Pemeriksaan baru',
     continueLabour: 'Pantau persalinan',
     edit: 'Ubah data pasien',
     refer: 'Catat rujukan',

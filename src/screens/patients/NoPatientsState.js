@@ -2,22 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '../../components/States';
 import { t } from '../../i18n';
-import { useSyncStore } from '../../store/syncStore';
-import { FirstDownloadState } from '../sync/FirstDownloadState';
+import { FirstPatientState } from '../home/FirstPatientState';
 
 export function NoPatientsState({ isFacilityEmpty }) {
   const navigation = useNavigation();
-  const hasDownloaded = useSyncStore((state) => state.hasDownloaded);
-  if (!hasDownloaded) return <FirstDownloadState />;
-  const textKey = isFacilityEmpty ? 'patients.empty.facility' : 'patients.empty.active';
+  if (isFacilityEmpty) return <FirstPatientState />;
   return (
     <EmptyState
       icon="pregnant-woman"
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`)}
+      title={t('patients.empty.active.title')}
+      message={t('patients.empty.active.message')}
       action={{
         icon: 'add',
-        label: t(`${textKey}.action`),
+        label: t('patients.empty.active.action'),
         onPress: () => navigation.navigate('PatientForm', {}),
       }}
     />

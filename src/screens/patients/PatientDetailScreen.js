@@ -3,23 +3,21 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Column, DividedList, Divider } from '../../components/Layout';
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../constants/theme';
+import { isUnderCare } from '../../domain/agenda';
 import { toCalendarDate } from '../../domain/calendarDates';
 import { canStartNextPregnancy } from '../../domain/registration';
 import { useAssessment } from '../../hooks/useAssessment';
-import { useEpisode } from '../../hooks/useEpisodes';
 import { t } from '../../i18n';
 import { formatFieldValue, formatGpa } from '../../i18n/clinicalText';
 import { joinParts } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { syncNow } from '../../store/syncStore';
 import { CtgConclusionCard } from '../ctg/CtgConclusionCard';
-import { ProgressLink } from '../progress/ProgressLink';
-import { ReferralCards } from '../referrals/ReferralCards';
 import { SuggestionBanners } from '../risks/SuggestionBanners';
 import { VisitSuggestionCard } from '../schedule/VisitSuggestionCard';
+import { withRecords } from '../sessions/withRecords';
 import { GestationSummary } from './detail/GestationSummary';
 import { IdentityRow } from './detail/IdentityRow';
 import { AlertBanner, PromptBanner, RecordStateBanners } from './detail/PatientBanners';
@@ -45,7 +43,6 @@ function SummaryCard({ episode, assessment }) {
         <Divider />
         <DividedList>
           <RiskSummary pregnancyId={episode.pregnancy.id} assessment={assessment} />
-          <ProgressLink episode={episode} />
           <IdentityRow episode={episode} />
         </DividedList>
       </Column>
@@ -57,9 +54,8 @@ function PatientDetail({ episode }) {
   const { patient, pregnancy, sessions } = episode;
   const assessment = useAssessment(episode);
   const isCurrent = useCurrentEpisode(patient.id) === episode;
-  const isUnderCare = !patient.archived && !pregnancy.closedOn;
-  const hasFooter =
-    isUnderCare || patient.archived || (isCurrent && canStartNextPregnancy(episode));
+  const isActive = isUnderCare(episode);
+  const hasFooter = isActive || patient.archived || (isCurrent && canStartNextPregnancy(episode));
   // Planning the next visit follows a session, so on that day its card precedes the summary.
   const isSessionSavedToday = useClockStore(({ today, timeZone }) =>
     sessions.some(({ createdAt }) => toCalendarDate(createdAt, timeZone) === today),
@@ -82,28 +78,20 @@ function PatientDetail({ episode }) {
       onRefresh={syncNow}
       scrollRef={scrollRef}
     >
-      {isUnderCare && <AlertBanner pregnancyId={pregnancy.id} alerts={assessment.alerts} />}
+      {isActive && <AlertBanner pregnancyId={pregnancy.id} alerts={assessment.alerts} />}
       <RecordStateBanners episode={episode} />
-      {isUnderCare && isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
-      {isUnderCare && <PromptBanner pregnancyId={pregnancy.id} assessment={assessment} />}
+      {isActive && isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
+      {isActive && <PromptBanner pregnancyId={pregnancy.id} assessment={assessment} />}
       <SummaryCard episode={episode} assessment={assessment} />
-      {isUnderCare && <SuggestionBanners episode={episode} isMasked />}
-      <ReferralCards episode={episode} />
+      {isActive && <SuggestionBanners episode={episode} isMasked />}
       <CtgConclusionCard episode={episode} />
-      {isUnderCare && !isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
+      {isActive && !isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
       <SegmentPager episode={episode} />
     </Screen>
   );
 }
 
-export function PatientDetailScreen({ route }) {
-  const episode = useEpisode(route.params.pregnancyId);
-  return episode ? (
-    <PatientDetail key={episode.pregnancy.id} episode={episode} />
-  ) : (
-    <MissingRecordScreen />
-  );
-}
+export const PatientDetailScreen = withRecords(PatientDetail);
 
 const styles = StyleSheet.create({
   summaryCard: { paddingBottom: SPACING.xs },

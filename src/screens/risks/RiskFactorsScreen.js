@@ -3,17 +3,16 @@ import { useRef, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { SearchBar } from '../../components/SearchBar';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/States';
 import { listFactorStates } from '../../domain/factorStates';
 import { RISK_GROUPS } from '../../domain/riskCatalogue';
-import { useEpisode } from '../../hooks/useEpisodes';
 import { t } from '../../i18n';
 import { getRiskGroupLabel } from '../../i18n/clinicalText';
 import { useClockStore } from '../../store/clockStore';
+import { withRecords } from '../sessions/withRecords';
 import { FactorCard } from './FactorCard';
 import { searchFactors } from './factorText';
 import { RiskOverviewCard } from './RiskOverviewCard';
@@ -154,7 +153,4 @@ function RiskFactors({ episode }) {
   );
 }
 
-export function RiskFactorsScreen({ route }) {
-  const episode = useEpisode(route.params.pregnancyId);
-  return episode ? <RiskFactors episode={episode} /> : <MissingRecordScreen />;
-}
+export const RiskFactorsScreen = withRecords(RiskFactors);

@@ -33,7 +33,7 @@ function CareButtons({ episode }) {
         ) : (
           <Button
             icon="add"
-            label={t('patients.actions.newSession')}
+            label={t('sessions.newSession')}
             onPress={() => setIsSheetOpen(true)}
           />
         )}

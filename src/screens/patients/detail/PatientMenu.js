@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ActionSheet, OverflowMenu } from '../../../components/BottomSheet';
+import { isUnderCare } from '../../../domain/agenda';
 import { getPregnancyEnd } from '../../../domain/pregnancyStatus';
 import { canStartNextPregnancy } from '../../../domain/registration';
 import { usePatientEpisodes } from '../../../hooks/useEpisodes';
@@ -69,7 +70,7 @@ export function PatientMenu({ episode, assessment, isCurrent }) {
   const { patient, pregnancy } = episode;
   const otherEpisodes = usePatientEpisodes(patient.id).filter((other) => other !== episode);
   const archiveAction = useArchiveAction(episode);
-  const isOpen = !patient.archived && !pregnancy.closedOn;
+  const isOpen = isUnderCare(episode);
   const canReopen = isCurrent && !patient.archived && Boolean(pregnancy.closedOn);
 
   function buildLink(name, icon, routeName, params = { pregnancyId: pregnancy.id }) {

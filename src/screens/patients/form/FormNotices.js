@@ -2,7 +2,7 @@ import { useContext } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FormContext } from '../../../components/form/Field';
-import { isProfileFactorMet } from '../../../domain/registrationRules';
+import { isProfileFactorMet } from '../../../domain/validation/registrationRules';
 import { t } from '../../../i18n';
 import { getRiskLabel } from '../../../i18n/clinicalText';
 import { formatError } from '../../../i18n/format';

@@ -45,7 +45,9 @@ export function createNextPregnancyMode(patient, previousEpisode) {
     name: 'nextPregnancy',
     previousEpisode,
     draftKey: `patient:next:${previousEpisode?.pregnancy.id ?? patient.id}`,
-    defaultValues: previousEpisode ? buildNextPregnancyValues(previousEpisode, readClock()) : buildFirstPregnancyValues(patient, readClock()),
+    defaultValues: previousEpisode
+      ? buildNextPregnancyValues(previousEpisode, readClock())
+      : buildFirstPregnancyValues(patient, readClock()),
     createSnapshot: () => ({
       patientId: patient.id,
       pregnancyId: createId(),

@@ -2,13 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { zPatientContent, zPregnancyContent } from '../../../api/generated/schemas';
-import {
-  PATIENT_FIELDS,
-  pickFields,
-  planRegistration,
-  PREGNANCY_FIELDS,
-} from '../../../domain/registration';
-import { findRegistrationErrors } from '../../../domain/registrationRules';
+import { PATIENT_FIELDS, pickFields, PREGNANCY_FIELDS } from '../../../domain/registration';
+import { findRegistrationErrors } from '../../../domain/validation/registrationRules';
 import { zPhoneNumber } from '../../../hooks/formValidation';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { t } from '../../../i18n';
@@ -16,6 +11,7 @@ import { getPlatform } from '../../../services/platform';
 import { readClock } from '../../../store/clockStore';
 import { showSnackbar } from '../../../store/feedbackStore';
 import { findPatientByNik, getEpisode, saveChanges } from '../../../store/recordsStore';
+import { planRegistration } from '../../../store/registrationChanges';
 
 const schema = z.object({
   ...pickFields(zPatientContent.shape, PATIENT_FIELDS),

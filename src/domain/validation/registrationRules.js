@@ -1,11 +1,11 @@
-import { countCompletedYears } from './calendarDates';
-import { getPregnancyStartDate } from './gestation';
-import { getPregnancyEnd } from './pregnancyStatus';
-import { getRiskFactor } from './riskCatalogue';
-import { matchConditions } from './riskFacts';
-import { findPatientErrors } from './validation/patientRules';
-import { findPregnancyErrors } from './validation/pregnancyRules';
-import { collectErrors } from './validation/ruleErrors';
+import { countCompletedYears } from '../calendarDates';
+import { getPregnancyStartDate } from '../gestation';
+import { getPregnancyEnd } from '../pregnancyStatus';
+import { getRiskFactor } from '../riskCatalogue';
+import { matchConditions } from '../riskFacts';
+import { findPatientErrors } from './patientRules';
+import { findPregnancyErrors } from './pregnancyRules';
+import { collectErrors } from './ruleErrors';
 
 function findNextPregnancyErrors(values, { previousEpisode, timeZone }) {
   if (!previousEpisode) return [];
