@@ -10,6 +10,8 @@ import { findLatestMeasurement } from './measurements';
 import { getRiskFactor } from './riskCatalogue';
 import { createFact, matchConditions } from './riskFacts';
 
+export const SHOCK_SYSTOLIC_MMHG = 90;
+export const SEVERE_ANAEMIA_HB_GDL = 7;
 const MID_PREGNANCY_GA_DAYS = 140;
 const FETAL_DANGER_SIGNS = ['leaking_fluid', 'reduced_fetal_movement', 'cord_prolapse'];
 
@@ -115,7 +117,7 @@ export const ALERT_RULES = [
   {
     code: 'shock',
     match: combineMatchers(
-      createMatcher(['bpSys', '<', 90]),
+      createMatcher(['bpSys', '<', SHOCK_SYSTOLIC_MMHG]),
       createMatcher(['pulseBpm', '>=', 110]),
     ),
   },
@@ -132,7 +134,7 @@ export const ALERT_RULES = [
     ),
   },
   { code: 'danger_signs', match: matchDangerSigns },
-  { code: 'severe_anaemia', match: createMatcher(['hbGdl', '<', 7]) },
+  { code: 'severe_anaemia', match: createMatcher(['hbGdl', '<', SEVERE_ANAEMIA_HB_GDL]) },
   {
     code: 'critical_fhr',
     match: createMatcher(

@@ -43,18 +43,24 @@ export function suggestNextAncVisit(episode, { now, timeZone }) {
   return { kind: 'ANC', dueOn, dueAt: toInstant(dueOn, DEFAULT_VISIT_TIME, timeZone) };
 }
 
-function isWindowCovered({ code, startsOn, endsOn }, { sessions, visits }, timeZone) {
+/** Returns the PNC `session` and the open PNC `visit` of a KF window, each null if there is none. */
+export function findKfRecords({ code, startsOn, endsOn }, { sessions, visits }, timeZone) {
   const isInWindow = (instant) => {
     const date = toCalendarDate(instant, timeZone);
     return startsOn <= date && date <= endsOn;
   };
-  const hasSession = listValidSessions(sessions, 'PNC').some(({ date, fields }) =>
+  const session = listValidSessions(sessions, 'PNC').find(({ date, fields }) =>
     fields.pncVisit ? fields.pncVisit === code : isInWindow(date),
   );
-  const hasVisit = visits.some(
-    (visit) => isVisitOpen(visit) && visit.kind === 'PNC' && isInWindow(visit.dueAt),
-  );
-  return hasSession || hasVisit;
+  const visit = visits
+    .filter(isVisitOpen)
+    .find(({ kind, dueAt }) => kind === 'PNC' && isInWindow(dueAt));
+  return { session: session ?? null, visit: visit ?? null };
+}
+
+function isWindowCovered(kfWindow, episode, timeZone) {
+  const { session, visit } = findKfRecords(kfWindow, episode, timeZone);
+  return session !== null || visit !== null;
 }
 
 /** Returns the first default time ahead from `preferredDate` to `endsOn`, else `now`. */

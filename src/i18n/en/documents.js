@@ -1,1 +1,44 @@
-export const documents = {};
+export const documents = {
+  sharePdf: 'Share PDF',
+  failed: 'The PDF could not be made or shared. Check the free storage and try again.',
+  includeSensitive: 'Include confidential data',
+  includeSensitiveHint: 'Screening results and confidential factors. Ask for her consent first.',
+  sensitiveIncluded: 'Contains confidential data, for her health workers only.',
+  sensitiveOmitted: 'Screening results and confidential factors are left out as standard.',
+  createdBy: 'Made with Purnama by %{name}, %{time}.',
+  gpa: 'G-P-A',
+  noFactorListed: 'None listed',
+  noneRecorded: 'None recorded',
+  sections: {
+    patient: 'Patient',
+    pregnancy: 'Pregnancy',
+    reason: 'Reason for referral',
+    findings: 'Latest findings',
+    risks: 'Risk factors',
+    anc: 'ANC sessions',
+    pnc: 'PNC sessions',
+    labour: 'Labour and partograph, admitted %{time}',
+    observations: 'Labour observations',
+    pregnancyCharts: 'Pregnancy charts',
+    postnatalCharts: 'Postnatal charts',
+  },
+  letter: {
+    title: 'Referral letter',
+    share: 'Share referral letter',
+    description:
+      'An A4 PDF with her identity, latest findings and risk factors. It needs no connection.',
+    addressee: 'To the doctor on duty,',
+    request: 'Please examine and treat this patient, referred on %{time}.',
+    refused: 'The patient or her family refused this referral.',
+    signatory: 'Referring midwife',
+  },
+  record: {
+    title: 'Pregnancy record',
+    share: 'Share pregnancy record',
+    description:
+      'An A4 PDF of her sessions, charts and partograph. Complaints and notes are printed as you wrote them.',
+    otherFindings: 'Other findings and notes',
+    amended: '(amended)',
+    axis: 'By %{name}',
+  },
+};

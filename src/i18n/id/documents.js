@@ -1,1 +1,45 @@
-export const documents = {};
+export const documents = {
+  sharePdf: 'Bagikan PDF',
+  failed: 'PDF gagal dibuat atau dibagikan. Periksa ruang penyimpanan, lalu coba lagi.',
+  includeSensitive: 'Sertakan data rahasia',
+  includeSensitiveHint: 'Hasil skrining dan faktor rahasia. Minta persetujuan ibu dahulu.',
+  sensitiveIncluded: 'Memuat data rahasia, hanya untuk tenaga kesehatan yang merawat.',
+  sensitiveOmitted: 'Hasil skrining dan faktor rahasia secara baku tidak dicantumkan.',
+  createdBy: 'Dibuat dengan Purnama oleh %{name}, %{time}.',
+  gpa: 'Status obstetri',
+  noFactorListed: 'Tidak ada yang dicantumkan',
+  noneRecorded: 'Belum ada catatan',
+  sections: {
+    patient: 'Identitas pasien',
+    pregnancy: 'Kehamilan',
+    reason: 'Alasan rujukan',
+    findings: 'Hasil pemeriksaan terakhir',
+    risks: 'Faktor risiko',
+    anc: 'Pemeriksaan ANC',
+    pnc: 'Pemeriksaan nifas',
+    labour: 'Persalinan dan partograf, masuk %{time}',
+    observations: 'Observasi persalinan',
+    pregnancyCharts: 'Grafik kehamilan',
+    postnatalCharts: 'Grafik nifas',
+  },
+  letter: {
+    title: 'Surat rujukan',
+    share: 'Bagikan surat rujukan',
+    description:
+      'PDF A4 berisi identitas, hasil pemeriksaan terakhir, dan faktor risiko. Bisa dibuat tanpa sinyal.',
+    addressee: 'Kepada Yth. dokter jaga',
+    request:
+      'Mohon pemeriksaan dan penanganan lebih lanjut untuk pasien berikut, yang dirujuk pada %{time}.',
+    refused: 'Pasien atau keluarganya menolak rujukan ini.',
+    signatory: 'Bidan yang merujuk',
+  },
+  record: {
+    title: 'Rekam kehamilan',
+    share: 'Bagikan rekam kehamilan',
+    description:
+      'PDF A4 berisi semua pemeriksaan, grafik, dan partograf. Keluhan dan catatan dicetak apa adanya.',
+    otherFindings: 'Temuan lain dan catatan',
+    amended: '(telah dikoreksi)',
+    axis: 'Menurut %{name}',
+  },
+};

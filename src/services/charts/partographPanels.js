@@ -6,6 +6,7 @@ import { compareWithThresholds, listThresholdValues } from '../../domain/thresho
 import { t } from '../../i18n';
 import { formatFieldValue, getFieldLabel, getFieldUnit } from '../../i18n/clinicalText';
 import { formatTime } from '../../i18n/format';
+import { SERIES_STYLES } from './plotLayout';
 
 /** The three shadings of the paper partograph, by `contractionDurationSec`. */
 const DURATION_CLASSES = [
@@ -52,11 +53,8 @@ function createFhrPanel({ fhrPoints, secondFhrPoints }, xAxis) {
   const values = points.map(({ value }) => value);
   const band = createBandPolygon([xAxis.min, xAxis.max].map((x) => ({ x, low, high })));
   const series = [
-    createFhrSeries('fhrBpm', fhrPoints, { color: TONES.primary.color }),
-    createFhrSeries('secondFetusFhrBpm', secondFhrPoints, {
-      color: COLORS.secondSeries,
-      isHollow: true,
-    }),
+    createFhrSeries('fhrBpm', fhrPoints, SERIES_STYLES[0]),
+    createFhrSeries('secondFetusFhrBpm', secondFhrPoints, SERIES_STYLES[1]),
   ];
   const plot = {
     height: 96,
@@ -105,11 +103,10 @@ function createDilationPanel(partograph, birth) {
   }
   const descent = {
     label: t('progress.partograph.descent'),
-    color: COLORS.secondSeries,
-    isHollow: true,
+    ...SERIES_STYLES[1],
     points: descentPoints.map(toPlotPoint),
   };
-  const dilation = { color: TONES.primary.color, points: dilationPoints.map(toPlotPoint) };
+  const dilation = { ...SERIES_STYLES[0], points: dilationPoints.map(toPlotPoint) };
   return createPanel('dilationCm', dilationPoints, {
     plot: { height: 184, yAxis, bands, guides, series: [descent, dilation] },
     legend: [

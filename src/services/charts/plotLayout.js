@@ -4,7 +4,7 @@
 // - `guides`: `[{ color, points }]`, dashed lines
 // - `bars`: `[{ x, y, color }]`
 // - `series`: `[{ color, isHollow, points }]`; a point with its own `color` is emphasised
-import { COLORS } from '../../constants/theme';
+import { COLORS, TONES } from '../../constants/theme';
 import { createScale } from '../../domain/chartGeometry';
 import { formatNumber } from '../../i18n/format';
 import { createDot, createLabel, createPolygon, createPolyline, createRectangle } from './shapes';
@@ -12,6 +12,11 @@ import { createDot, createLabel, createPolygon, createPolyline, createRectangle 
 const MARGINS = { top: 8, right: 16, bottom: 8, left: 32 };
 const X_LABEL_HEIGHT = 16;
 const BAR_WIDTH = 7;
+
+export const SERIES_STYLES = [
+  { color: TONES.primary.color },
+  { color: COLORS.secondSeries, isHollow: true },
+];
 
 function listAxisShapes({ xAxis, yAxis }, toPosition) {
   const yShapes = yAxis.ticks.flatMap((y) => {

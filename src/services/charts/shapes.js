@@ -2,7 +2,7 @@
 // with react-native-svg and a PDF as markup, so both show the same geometry.
 import { COLORS } from '../../constants/theme';
 
-export const LABEL_FONT_SIZE = 12;
+const LABEL_FONT_SIZE = 12;
 
 export function createPolyline(positions, color, attributes) {
   const points = positions.map(({ x, y }) => `${x},${y}`).join(' ');

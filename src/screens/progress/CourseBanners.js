@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '../../components/Banner';
+import { Column } from '../../components/Layout';
+import { getPregnancyPrompt } from '../../domain/pregnancyStatus';
+import { t } from '../../i18n';
+import { formatAlert, formatPrompt } from '../../i18n/clinicalText';
+import { formatShortDate } from '../../i18n/format';
+import { formatTrendFinding } from '../../i18n/progressText';
+import { getVerdictTone } from '../../services/charts/trendPlot';
+
+function AlertBanner({ pregnancyId, alerts }) {
+  const navigation = useNavigation();
+  const message = alerts.map(formatAlert).join('; ');
+  if (alerts.every(({ isActedOn }) => isActedOn)) return <Banner tone="red" message={message} />;
+  const action = {
+    label: t('progress.referral.record'),
+    onPress: () => navigation.navigate('ReferralForm', { pregnancyId }),
+  };
+  return (
+    <Banner tone="red" title={`${t('clinical.referNow')}.`} message={message} actions={[action]} />
+  );
+}
+
+function TrendBanner({ trends, hasAlerts }) {
+  const abnormalTrends = trends.filter(({ latest }) => latest?.severity);
+  if (abnormalTrends.length > 0) {
+    const tone = abnormalTrends.some(({ latest }) => latest.severity === 'red') ? 'red' : 'amber';
+    const message = abnormalTrends.map(formatTrendFinding).join(', ');
+    return <Banner tone={tone} title={t('progress.course.attention')} message={message} />;
+  }
+  const normalDates = trends
+    .filter(({ latest }) => latest && getVerdictTone(latest) === 'green')
+    .map(({ latest }) => latest.date);
+  if (hasAlerts || normalDates.length === 0) return null;
+  const message = t('progress.course.measuredOn', {
+    date: formatShortDate(normalDates.sort().pop()),
+  });
+  return <Banner tone="green" title={t('progress.course.normal')} message={message} />;
+}
+
+function listDueNames({ contacts, careItems, postnatal }) {
+  const isDue = ({ status }) => status === 'due';
+  if (postnatal) return postnatal.kfItems.filter(isDue).map(({ code }) => code);
+  return [
+    ...contacts.trimesters
+      .filter(isDue)
+      .map(({ requiredCount, creditedCount }) =>
+        t('progress.course.contacts', { count: requiredCount - creditedCount }),
+      ),
+    ...careItems.filter(isDue).map(({ code }) => t(`progress.course.items.${code}`)),
+  ];
+}
+
+/** The conclusion of the whole screen: alerts, the latest verdicts and the care that is due. */
+export function CourseBanners({ pregnancyId, assessment, progress }) {
+  const hasAlerts = assessment.alerts.length > 0;
+  const prompt = getPregnancyPrompt(assessment);
+  const dueNames = listDueNames(progress);
+  return (
+    <Column gap="xs">
+      {hasAlerts && <AlertBanner pregnancyId={pregnancyId} alerts={assessment.alerts} />}
+      {prompt && <Banner tone="amber" icon="schedule" message={formatPrompt(prompt)} />}
+      <TrendBanner trends={(progress.postnatal ?? progress).trends} hasAlerts={hasAlerts} />
+      {dueNames.length > 0 && (
+        <Banner icon="checklist" title={t('progress.course.due')} message={dueNames.join(', ')} />
+      )}
+    </Column>
+  );
+}
