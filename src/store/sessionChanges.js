@@ -59,13 +59,19 @@ function buildCancellations(visits, event) {
   }));
 }
 
-/** Creates the session `id` and completes the visit `visitId`, or else that day's planned visit. */
-export function buildSessionCreation(episode, { id, content, visitId, timeZone }) {
+function buildVisitCompletions({ visits }, session, visitId) {
   const visit =
-    episode.visits.find((candidate) => candidate.id === visitId && isVisitOpen(candidate)) ??
-    findVisitForSession(episode.visits, content, timeZone);
-  const completions = visit ? [{ record: visit, content: { status: 'done', sessionId: id } }] : [];
-  return [{ recordType: 'session', id, content }, ...completions];
+    visits.find((candidate) => candidate.id === visitId && isVisitOpen(candidate)) ??
+    findVisitForSession(visits, session, readClock().timeZone);
+  return visit ? [{ record: visit, content: { status: 'done', sessionId: session.id } }] : [];
+}
+
+/** Creates the session `id` and completes the visit `visitId`, or else that day's planned visit. */
+export function buildSessionCreation(episode, { id, content, visitId }) {
+  return [
+    { recordType: 'session', id, content },
+    ...buildVisitCompletions(episode, { ...content, id }, visitId),
+  ];
 }
 
 /** A voided session counts nowhere, so its visit is due again unless that care has ended. */
@@ -80,9 +86,13 @@ function buildVisitReopenings(episode, session) {
     });
 }
 
+function hasDelivery({ voided, fields }) {
+  return !voided && Boolean(fields.deliveredAt);
+}
+
 /** Updates `session`. A new delivery cancels the planned ANC visits. */
 export function buildSessionUpdate(episode, { session, content, reason }) {
-  const isNewDelivery = content.fields?.deliveredAt && !session.fields.deliveredAt;
+  const isNewDelivery = hasDelivery({ ...session, ...content }) && !hasDelivery(session);
   // The server requires a reason also for the correction of a rejected update.
   const needsDefaultReason = !reason && isRejected(session) && isAmendment(session, content);
   return [
@@ -93,6 +103,7 @@ export function buildSessionUpdate(episode, { session, content, reason }) {
     },
     ...(isNewDelivery ? buildCancellations(episode.visits, 'delivery') : []),
     ...(content.voided ? buildVisitReopenings(episode, session) : []),
+    ...(content.voided === false ? buildVisitCompletions(episode, session) : []),
   ];
 }
 

@@ -13,7 +13,7 @@ const METADATA_FIELDS = ['id', 'observedAt', 'pncVisit'];
 /** Checkboxes whose false means "not ticked", unlike `oedema`, whose false is "none found". */
 const FLAG_FIELDS = ['isFhrNotHeard', 'isSeenByDoctor'];
 
-function hasFinding(values) {
+export function hasFinding(values) {
   return Object.entries(values).some(([field, value]) =>
     FLAG_FIELDS.includes(field) ? value : value != null && !METADATA_FIELDS.includes(field),
   );

@@ -5,6 +5,7 @@ export const labour = {
   details: 'Details and history',
   recordBirth: 'Record birth',
   refer: 'Record referral',
+  admittedAt: 'Admitted %{time}',
   stageSince: 'since %{time}',
   admission: {
     title: 'Admit in labour',
@@ -22,11 +23,12 @@ export const labour = {
     amend: 'Correct observation',
     at: 'Observation %{time}',
     progress: 'Labour progress',
-    treatment: 'Treatment',
+    uterus: 'Uterus and bleeding',
+    treatment: 'Urine and treatment',
     totalBloodLoss: 'Total since the birth',
     save: 'Save observation',
     saved: 'Observation saved',
-    empty: 'No observations yet. Start with the FHR and dilation.',
+    empty: 'No observations yet.',
   },
   due: {
     next: '%{name} next %{time}',

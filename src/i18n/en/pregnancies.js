@@ -30,5 +30,8 @@ export const pregnancies = {
     noOutcome: 'No outcome is recorded.',
     noOutcomeAdvice: 'If you know how the pregnancy ended, record that first.',
   },
-  errors: { live_newborn_required: 'A live birth has at least one live newborn.' },
+  errors: {
+    before_last_care: 'A session or the outcome is recorded after this date.',
+    live_newborn_required: 'A live birth has at least one live newborn.',
+  },
 };

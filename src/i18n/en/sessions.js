@@ -17,7 +17,6 @@ export const sessions = {
   openPatient: 'Open her record',
   dayAfterLoss: 'Recovery day %{day}',
   noDangerSigns: 'No danger signs',
-  recordedBy: 'Recorded by %{name}',
   sections: {
     mother: 'Mother',
     fetus: 'Fetus',
@@ -25,7 +24,6 @@ export const sessions = {
     care: 'Care and notes',
     vitalSigns: 'Vital signs',
     recovery: 'Recovery',
-    screening: 'Screening',
   },
   hints: {
     previous: 'Previously %{value}',
@@ -76,9 +74,8 @@ export const sessions = {
   history: {
     title: 'History',
     created: 'First recorded',
-    added: 'Added',
-    removed: 'Removed',
-    reason: 'Reason: %{reason}',
+    added: 'added',
+    removed: 'removed',
     showEntries: { one: 'Show 1 added entry', other: 'Show %{count} added entries' },
   },
   rejection: {

@@ -28,5 +28,8 @@ export const pregnancies = {
     noOutcome: 'Hasil kehamilan belum dicatat.',
     noOutcomeAdvice: 'Jika Anda mengetahuinya, catat terlebih dahulu.',
   },
-  errors: { live_newborn_required: 'Pada lahir hidup, setidaknya satu bayi lahir hidup.' },
+  errors: {
+    before_last_care: 'Ada pemeriksaan atau hasil kehamilan setelah tanggal ini.',
+    live_newborn_required: 'Pada lahir hidup, setidaknya satu bayi lahir hidup.',
+  },
 };

@@ -17,7 +17,6 @@ export const sessions = {
   openPatient: 'Buka data pasien',
   dayAfterLoss: 'Pemulihan hari ke-%{day}',
   noDangerSigns: 'Tidak ada tanda bahaya',
-  recordedBy: 'Dicatat oleh %{name}',
   sections: {
     mother: 'Ibu',
     fetus: 'Janin',
@@ -25,7 +24,6 @@ export const sessions = {
     care: 'Asuhan dan catatan',
     vitalSigns: 'Tanda vital',
     recovery: 'Pemulihan',
-    screening: 'Skrining',
   },
   hints: {
     previous: 'Sebelumnya %{value}',
@@ -76,9 +74,8 @@ export const sessions = {
   history: {
     title: 'Riwayat',
     created: 'Pertama dicatat',
-    added: 'Ditambahkan',
-    removed: 'Dihapus',
-    reason: 'Alasan: %{reason}',
+    added: 'baru',
+    removed: 'dihapus',
     showEntries: 'Lihat %{count} catatan tambahan',
   },
   rejection: {

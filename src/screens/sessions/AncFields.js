@@ -2,6 +2,7 @@ import { Card } from '../../components/Card';
 import { CheckboxField } from '../../components/form/CheckboxField';
 import { FieldRow } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
+import { getFundalHeightBand, isMultiplePregnancy } from '../../domain/referenceBands';
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
 import { formatNumber, formatShortDate } from '../../i18n/format';
@@ -31,7 +32,15 @@ function WeightField() {
   return <MeasurementField field="weightKg" hint={hint} />;
 }
 
-export function AncFields() {
+function FundalHeightField({ episode, gaDays }) {
+  const isMultiple = useReadingField('secondFetusFhrBpm').value || isMultiplePregnancy(episode);
+  const band = isMultiple ? null : getFundalHeightBand(gaDays);
+  const range = band && { min: formatNumber(band.low), max: formatNumber(band.high) };
+  const reference = range && t('sessions.hints.referenceRange', range);
+  return <MeasurementField field="fundalCm" reference={reference} />;
+}
+
+export function AncFields({ episode, gaDays }) {
   return (
     <>
       <Card title={t('sessions.sections.mother')}>
@@ -42,10 +51,11 @@ export function AncFields() {
         </FieldRow>
         <FindingBanners fields={['muacCm']} />
         <PulseAndTemperatureFields />
+        <ChoiceField field="oedema" />
       </Card>
       <Card title={t('sessions.sections.fetus')}>
         <FieldRow>
-          <MeasurementField field="fundalCm" />
+          <FundalHeightField episode={episode} gaDays={gaDays} />
           <FhrField />
         </FieldRow>
         <FhrNotHeardField />
@@ -59,7 +69,6 @@ export function AncFields() {
         <FindingBanners fields={['hbGdl']} />
         <ChoiceField field="proteinuria" />
         <FindingBanners fields={['proteinuria']} />
-        <ChoiceField field="oedema" />
       </Card>
       <ScreeningCard />
       <DangerSignsCard />

@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip, SyncChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
-import { TONE_ICONS } from '../../constants/theme';
-import { listSessionFindings } from '../../domain/liveFindings';
-import { describeFinding, getFieldLabel } from '../../i18n/clinicalText';
+import { getFieldLabel } from '../../i18n/clinicalText';
 import { formatDate } from '../../i18n/format';
-import { useClockStore } from '../../store/clockStore';
+import { LabourSummary } from '../labour/LabourSummary';
+import { FindingChips } from './FindingChips';
 import { ReadingStats } from './ReadingStats';
 import { formatPregnancyTime, formatSessionCode } from './sessionText';
+import { useSessionFindings } from './useSessionFindings';
 import { getSessionParams } from './withRecords';
 
 const STAT_FIELDS = {
@@ -19,12 +19,6 @@ const STAT_FIELDS = {
   PNC: ['bp', 'pulseBpm', 'temperatureC'],
 };
 const CODE_TONES = { ANC: 'primary', INC: 'accent', PNC: 'accent' };
-
-/** Returns the abnormal values of the stored `session`; none when it is voided. */
-export function useSessionFindings(session, episode) {
-  const timeZone = useClockStore((clock) => clock.timeZone);
-  return session.voided ? [] : listSessionFindings(session, { episode, timeZone });
-}
 
 export function SessionCodeChip({ session, episode }) {
   const tone = session.voided ? 'neutral' : CODE_TONES[session.type];
@@ -36,21 +30,14 @@ function StatusChips({ session, findings }) {
   return (
     <Row isWrapping>
       {session.voided && <Chip icon="block" label={getFieldLabel('voided')} />}
-      {findings.map((finding) => (
-        <Chip
-          key={finding.code}
-          tone={finding.severity}
-          icon={TONE_ICONS[finding.severity]}
-          label={describeFinding(finding).title}
-        />
-      ))}
+      <FindingChips findings={findings} />
       <SyncChip record={session} />
     </Row>
   );
 }
 
-function SessionSummary({ session, findings }) {
-  if (session.type === 'INC') return null;
+function SessionSummary({ session, episode, findings }) {
+  if (session.type === 'INC') return <LabourSummary session={session} episode={episode} />;
   const fields = STAT_FIELDS[session.type];
   return <ReadingStats fields={fields} values={session.fields} findings={findings} />;
 }
@@ -70,7 +57,9 @@ export function SessionCard({ session, episode }) {
         </Row>
         <AppText variant="secondary">{formatPregnancyTime(episode, session.date)}</AppText>
       </Row>
-      {!session.voided && <SessionSummary session={session} findings={findings} />}
+      {!session.voided && (
+        <SessionSummary session={session} episode={episode} findings={findings} />
+      )}
       <StatusChips session={session} findings={findings} />
     </Card>
   );

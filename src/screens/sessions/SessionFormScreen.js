@@ -5,6 +5,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { toCalendarDate } from '../../domain/calendarDates';
+import { getGaDaysAt } from '../../domain/gestation';
 import { listSessionFindings } from '../../domain/liveFindings';
 import { getKfCode } from '../../domain/postnatal';
 import { findOpenLabour, getPostnatalDay, getPregnancyEnd } from '../../domain/pregnancyStatus';
@@ -102,7 +103,7 @@ function SessionForm({ episode, session, type, end, visitId, navigation }) {
         }
       >
         {type === 'ANC' ? (
-          <AncFields />
+          <AncFields episode={episode} gaDays={getGaDaysAt(episode.pregnancy, date, timeZone)} />
         ) : (
           <PncFields postnatalDay={getPostnatalDayAt(date)} isLoss={end.isLoss} />
         )}

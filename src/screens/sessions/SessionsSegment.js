@@ -2,21 +2,29 @@ import { Column } from '../../components/Layout';
 import { EmptyState } from '../../components/States';
 import { t } from '../../i18n';
 import { acceptsNewSessions } from '../../store/sessionChanges';
+import { OutcomeCard } from '../pregnancies/OutcomeCard';
 import { SessionCard } from './SessionCard';
 
-/** The sessions of `episode`, newest first. */
+/** The sessions of `episode`, newest first, with its outcome below the postnatal ones. */
 export function SessionsSegment({ episode }) {
-  if (episode.sessions.length === 0) {
-    const message = t(
-      acceptsNewSessions(episode) ? 'sessions.empty.open' : 'sessions.empty.closed',
-    );
+  const { pregnancy, sessions } = episode;
+  if (sessions.length === 0 && !pregnancy.outcome) {
+    const message = t(`sessions.empty.${acceptsNewSessions(episode) ? 'open' : 'closed'}`);
     return <EmptyState icon="assignment" title={t('sessions.empty.title')} message={message} />;
   }
+
+  function renderCards(isIncluded) {
+    return sessions
+      .filter(isIncluded)
+      .reverse()
+      .map((session) => <SessionCard key={session.id} session={session} episode={episode} />);
+  }
+
   return (
     <Column gap="md">
-      {[...episode.sessions].reverse().map((session) => (
-        <SessionCard key={session.id} session={session} episode={episode} />
-      ))}
+      {renderCards(({ type }) => type === 'PNC')}
+      {pregnancy.outcome && <OutcomeCard pregnancy={pregnancy} />}
+      {renderCards(({ type }) => type !== 'PNC')}
     </Column>
   );
 }

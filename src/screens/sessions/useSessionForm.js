@@ -72,9 +72,8 @@ export function useSessionForm({
 
   function buildChanges(values, snapshot) {
     if (session) return buildSessionUpdate(episode, buildUpdate(values, snapshot));
-    const { timeZone } = readValidationClock();
     const content = applyValues(values, null);
-    return buildSessionCreation(episode, { id: snapshot.id, content, visitId, timeZone });
+    return buildSessionCreation(episode, { id: snapshot.id, content, visitId });
   }
 
   return useRecordForm({

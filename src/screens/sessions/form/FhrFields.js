@@ -1,17 +1,12 @@
 import { CheckboxField } from '../../../components/form/CheckboxField';
-import { getRiskFactor } from '../../../domain/riskCatalogue';
+import { listThresholdValues } from '../../../domain/thresholds';
 import { t } from '../../../i18n';
 import { MeasurementField } from './MeasurementField';
 import { useReadingField } from './ReadingProvider';
 
-function getFhrThreshold(operator) {
-  const { rule } = getRiskFactor('abnormal_fetal_heart_rate');
-  return rule.find((condition) => condition.operator === operator).value;
-}
-
 export function FhrField({ autoFocus }) {
-  const range = { min: getFhrThreshold('<'), max: getFhrThreshold('>') };
-  const reference = t('sessions.hints.normalRange', range);
+  const [min, max] = listThresholdValues('fhrBpm');
+  const reference = t('sessions.hints.normalRange', { min, max });
   return <MeasurementField field="fhrBpm" reference={reference} autoFocus={autoFocus} />;
 }
 

@@ -1,0 +1,89 @@
+import { zIncFields } from '../../api/generated/schemas';
+import { OverflowMenu } from '../../components/BottomSheet';
+import { Card } from '../../components/Card';
+import { DateTimeField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { listSessionFindings } from '../../domain/liveFindings';
+import { normalizeNewborn } from '../../domain/outcomes';
+import { t } from '../../i18n';
+import { getFieldLabel } from '../../i18n/clinicalText';
+import { useClockStore } from '../../store/clockStore';
+import { asksForReason } from '../../store/sessionChanges';
+import { buildCorrectionAction } from '../sessions/corrections';
+import { ChoiceField } from '../sessions/form/ChoiceField';
+import { FindingBanners } from '../sessions/form/FindingBanners';
+import { MeasurementField } from '../sessions/form/MeasurementField';
+import { ReadingProvider } from '../sessions/form/ReadingProvider';
+import { ReasonCard } from '../sessions/form/ReasonCard';
+import { createFormSchema, useSessionForm } from '../sessions/useSessionForm';
+import { getSessionParams } from '../sessions/withRecords';
+import { createNewbornValues, NewbornFields } from './NewbornFields';
+
+const SCHEMA = createFormSchema({
+  fields: zIncFields.omit({ observations: true, disposition: true }),
+});
+
+function createDeliveryValues({ fields: { observations, disposition, newborns, ...delivery } }) {
+  const deliveredAt = new Date().toISOString();
+  return { fields: { deliveredAt, ...delivery, newborns: createNewbornValues(newborns) } };
+}
+
+function normalizeValues({ fields, ...values }) {
+  return { ...values, fields: { ...fields, newborns: fields.newborns.map(normalizeNewborn) } };
+}
+
+/** Records or amends the birth, the newborns and the third stage of the INC `session`. */
+export function DeliveryFormScreen({ episode, session, navigation }) {
+  const timeZone = useClockStore((clock) => clock.timeZone);
+  const form = useSessionForm({
+    draftKey: `delivery:${session.id}`,
+    episode,
+    session,
+    schema: SCHEMA,
+    createDefaultValues: () => createDeliveryValues(session),
+    normalizeValues,
+    applyValues: (values, { fields }) => ({ fields: { ...fields, ...values.fields } }),
+    savedMessage: t('labour.delivery.saved'),
+    onSaved: () => navigation.popTo('Labour', getSessionParams(session)),
+  });
+  const isAmendment = Boolean(form.snapshot.openedSession.fields.deliveredAt);
+  const removeAction = buildCorrectionAction(navigation, session, { correction: 'removeDelivery' });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(isAmendment ? 'labour.delivery.title' : 'labour.recordBirth')}
+      subtitle={episode.patient.name}
+      headerTrailing={isAmendment && <OverflowMenu actions={[removeAction]} />}
+      submitLabel={t('labour.delivery.save')}
+    >
+      <ReadingProvider
+        name="fields"
+        schema={SCHEMA.shape.fields}
+        listFindings={(fields) =>
+          listSessionFindings({ ...session, fields }, { episode, timeZone })
+        }
+      >
+        <Card>
+          <DateTimeField
+            name="fields.deliveredAt"
+            label={getFieldLabel('deliveredAt')}
+            isRequired
+          />
+          <ChoiceField field="deliveryMode" />
+        </Card>
+        <NewbornFields name="fields.newborns" />
+        <Card title={t('labour.delivery.thirdStage')}>
+          <DateTimeField
+            name="fields.placentaDeliveredAt"
+            label={getFieldLabel('placentaDeliveredAt')}
+            hint={t('labour.delivery.placentaHint')}
+          />
+          <MeasurementField field="bloodLossMl" />
+          <FindingBanners fields={['bloodLossMl']} />
+        </Card>
+      </ReadingProvider>
+      {isAmendment && asksForReason(session) && <ReasonCard hint={t('labour.reasonHint')} />}
+    </FormScreen>
+  );
+}

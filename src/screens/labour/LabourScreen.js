@@ -1,0 +1,74 @@
+import { AppText } from '../../components/AppText';
+import { OverflowMenu } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { PartographChart } from '../../components/charts/PartographChart';
+import { Screen } from '../../components/Screen';
+import { listDueObservations } from '../../domain/partograph';
+import { t } from '../../i18n';
+import { getFieldLabel } from '../../i18n/clinicalText';
+import { useClockStore } from '../../store/clockStore';
+import { syncNow } from '../../store/syncStore';
+import { VisitSuggestionCard } from '../schedule/VisitSuggestionCard';
+import { SessionDetailScreen } from '../sessions/SessionDetailScreen';
+import { formatSubtitle } from '../sessions/sessionText';
+import { SyncErrorBanners } from '../sessions/SyncErrorBanners';
+import { getSessionParams } from '../sessions/withRecords';
+import { DeliveryCard } from './DeliveryCard';
+import { listLabourActions } from './labourActions';
+import { acceptsObservations } from './labourState';
+import { LabourStatusCard } from './LabourStatusCard';
+import { ObservationsCard } from './ObservationsCard';
+
+export function LabourScreen(props) {
+  const { episode, session, navigation } = props;
+  const now = useClockStore((clock) => clock.now);
+  if (session.voided) return <SessionDetailScreen {...props} />;
+
+  const params = getSessionParams(session);
+  const isDelivered = Boolean(session.fields.deliveredAt);
+  const isOpen = acceptsObservations(session, episode);
+  const dueChecks = isOpen ? listDueObservations(session, now) : [];
+  const openDelivery = () => navigation.navigate('DeliveryForm', params);
+  const openObservation = (observationId) =>
+    navigation.navigate('ObservationForm', { ...params, observationId });
+
+  const footer = isOpen && (
+    <ButtonRow>
+      {!isDelivered && (
+        <Button variant="outline" label={t('labour.recordBirth')} onPress={openDelivery} />
+      )}
+      <Button icon="add" label={t('labour.observation.add')} onPress={() => openObservation()} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={t('labour.title')}
+      subtitle={formatSubtitle(episode, session.date)}
+      headerTrailing={<OverflowMenu actions={listLabourActions(props)} />}
+      footer={footer}
+      onRefresh={syncNow}
+    >
+      <SyncErrorBanners session={session} />
+      <LabourStatusCard session={session} episode={episode} isObserved={dueChecks.length > 0} />
+      {isDelivered && <DeliveryCard session={session} episode={episode} onEdit={openDelivery} />}
+      {isDelivered && <VisitSuggestionCard episode={episode} />}
+      <Card title={t('labour.partograph')}>
+        <PartographChart session={session} />
+      </Card>
+      <ObservationsCard
+        session={session}
+        episode={episode}
+        dueChecks={dueChecks}
+        onSelect={({ id }) => openObservation(id)}
+      />
+      {session.notes && (
+        <Card title={getFieldLabel('notes')}>
+          <AppText>{session.notes}</AppText>
+        </Card>
+      )}
+    </Screen>
+  );
+}

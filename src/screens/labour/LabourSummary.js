@@ -1,0 +1,32 @@
+import { AppText } from '../../components/AppText';
+import { getLabourStage } from '../../domain/partograph';
+import { t } from '../../i18n';
+import { formatFieldValue, formatMeasurement } from '../../i18n/clinicalText';
+import { joinParts } from '../../i18n/format';
+import { BirthSummary } from './BirthSummary';
+import { joinFieldValues } from './labourText';
+import { LatestValues } from './LatestValues';
+import { useLabourFindings } from './useLabourFindings';
+
+/** The body of an INC session's card: the birth, or else the latest values and the stage. */
+export function LabourSummary({ session, episode }) {
+  const findings = useLabourFindings(session, episode);
+  const { deliveredAt, newborns, disposition } = session.fields;
+  if (deliveredAt) {
+    const title = joinParts(
+      formatMeasurement({ field: 'deliveredAt', value: deliveredAt }),
+      joinFieldValues(['deliveryMode'], session.fields),
+    );
+    return <BirthSummary title={title} newborns={newborns} />;
+  }
+  return (
+    <>
+      <LatestValues session={session} findings={findings} />
+      <AppText variant="label">
+        {disposition
+          ? formatFieldValue('disposition', disposition)
+          : t(`clinical.labourStages.${getLabourStage(session).stage}`)}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Column, DividedList, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { SPACING } from '../../constants/theme';
+import { toCalendarDate } from '../../domain/calendarDates';
+import { listObservationFindings } from '../../domain/liveFindings';
+import { listObservations } from '../../domain/partograph';
+import { t } from '../../i18n';
+import { getShortFieldLabel } from '../../i18n/clinicalText';
+import { formatShortDate, formatTime, joinParts } from '../../i18n/format';
+import { useClockStore } from '../../store/clockStore';
+import { FindingChips } from '../sessions/FindingChips';
+import { listObservationTexts } from './labourText';
+
+function getCheckName(code) {
+  if (code === 'fourthStage') return t('labour.due.fourthStage');
+  return getShortFieldLabel(code === 'bpSys' ? 'bp' : code);
+}
+
+/** Every check that is due, or else the next one. */
+function DueChips({ checks }) {
+  const visibleChecks = checks.filter(({ isDue }, index) => isDue || index === 0);
+  return (
+    <Row isWrapping style={styles.dueChips}>
+      {visibleChecks.map(({ code, dueAt, isDue }) => (
+        <Chip
+          key={code}
+          tone={isDue ? 'amber' : 'primary'}
+          icon={isDue ? 'alarm' : 'schedule'}
+          label={t(isDue ? 'labour.due.overdue' : 'labour.due.next', {
+            name: getCheckName(code),
+            time: formatTime(dueAt),
+          })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function ObservationRow({ observation, session, episode, onSelect }) {
+  const today = useClockStore((clock) => clock.today);
+  const timeZone = useClockStore((clock) => clock.timeZone);
+  // Every row runs all the rules, and the screen renders each minute.
+  const findings = useMemo(
+    () =>
+      session.voided ? [] : listObservationFindings(observation, { session, episode, timeZone }),
+    [observation, session, episode, timeZone],
+  );
+  const { observedAt } = observation;
+  const [title, ...otherTexts] = listObservationTexts(observation);
+  const time = (
+    <Column>
+      <AppText variant="heading" style={styles.time}>
+        {formatTime(observedAt)}
+      </AppText>
+      {toCalendarDate(observedAt, timeZone) !== today && (
+        <AppText variant="caption">{formatShortDate(observedAt)}</AppText>
+      )}
+    </Column>
+  );
+  return (
+    <ListRow
+      leading={time}
+      title={title}
+      subtitle={joinParts(...otherTexts)}
+      onPress={onSelect && (() => onSelect(observation))}
+    >
+      {findings.length > 0 && (
+        <Row isWrapping gap="xs" style={styles.findings}>
+          <FindingChips findings={findings} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+/** The observations, newest first. `dueChecks` come from `listDueObservations`. */
+export function ObservationsCard({ session, episode, dueChecks = [], onSelect }) {
+  const observations = listObservations(session).reverse();
+  return (
+    <Card title={t('labour.observation.listTitle')} trailing={<DueChips checks={dueChecks} />}>
+      {observations.length === 0 ? (
+        <AppText variant="secondary">{t('labour.observation.empty')}</AppText>
+      ) : (
+        <DividedList>
+          {observations.map((observation) => (
+            <ObservationRow
+              key={observation.id}
+              observation={observation}
+              session={session}
+              episode={episode}
+              onSelect={onSelect}
+            />
+          ))}
+        </DividedList>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  dueChips: { maxWidth: '100%' },
+  time: { fontVariant: ['tabular-nums'] },
+  findings: { paddingTop: SPACING.xs },
+});

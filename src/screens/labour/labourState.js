@@ -1,0 +1,49 @@
+// What the labour screens derive from an INC session.
+import { isEarlier } from '../../domain/calendarDates';
+import { listReadings } from '../../domain/measurements';
+import { getLabourStage, getPartograph } from '../../domain/partograph';
+import { getPregnancyStatus } from '../../domain/pregnancyStatus';
+import { acceptsNewSessions } from '../../store/sessionChanges';
+
+/** Fields that are measured together: a new value of one ends the earlier value of the other. */
+const PAIRED_FIELDS = { bpSys: 'bpDia', isFhrNotHeard: 'fhrBpm', fhrBpm: 'isFhrNotHeard' };
+
+export function findObservation(session, observationId) {
+  return session.fields.observations?.find(({ id }) => id === observationId) ?? null;
+}
+
+export function isAfterBirth({ fields: { deliveredAt } }, instant) {
+  return Boolean(deliveredAt) && isEarlier(deliveredAt, instant);
+}
+
+/** Returns whether `session` is the labour that she is in now. */
+export function isLabourOngoing({ fields }, episode) {
+  const isOpen = !fields.deliveredAt && !fields.disposition;
+  return isOpen && acceptsNewSessions(episode) && getPregnancyStatus(episode) === 'intrapartum';
+}
+
+/** Returns whether `session` takes observations: during labour and after its delivery. */
+export function acceptsObservations(session, episode) {
+  const isDelivered = Boolean(session.fields.deliveredAt);
+  return isLabourOngoing(session, episode) || (isDelivered && acceptsNewSessions(episode));
+}
+
+/** Returns the latest value of each field. After the birth, earlier observations do not count. */
+export function getLatestValues(session) {
+  const { deliveredAt } = session.fields;
+  const latestValues = {};
+  for (const { measuredAt, values } of listReadings([session])) {
+    if (deliveredAt && isEarlier(measuredAt, deliveredAt)) continue;
+    for (const [field, pairedField] of Object.entries(PAIRED_FIELDS)) {
+      if (values[field]) delete latestValues[pairedField];
+    }
+    Object.assign(latestValues, values);
+  }
+  return latestValues;
+}
+
+/** Returns 'latent', 'second' or the partograph's `delayStatus` for an ongoing labour. */
+export function getProgressStatus(session) {
+  const { stage } = getLabourStage(session);
+  return stage === 'active' ? getPartograph(session).delayStatus : stage;
+}

@@ -1,0 +1,8 @@
+import { listSessionFindings } from '../../domain/liveFindings';
+import { useClockStore } from '../../store/clockStore';
+
+/** Returns the abnormal values of the stored `session`; none when it is voided. */
+export function useSessionFindings(session, episode) {
+  const timeZone = useClockStore((clock) => clock.timeZone);
+  return session.voided ? [] : listSessionFindings(session, { episode, timeZone });
+}
