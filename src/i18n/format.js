@@ -1,5 +1,5 @@
 // A `date` parameter is a Date, an ISO instant or a calendar date. Instants show in local time.
-import { format, isSameDay, parseISO } from 'date-fns';
+import { format, formatDistanceStrict, isSameDay, parseISO } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { id } from 'date-fns/locale/id';
 
@@ -61,7 +61,14 @@ export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "42 detik", "15 menit". It rounds up, so a retry after that time is accepted. */
+function formatWaitTime(seconds) {
+  const options = { locale: DATE_LOCALES[getLanguage()], roundingMethod: 'ceil' };
+  return formatDistanceStrict(seconds * 1000, 0, options);
+}
+
 /** Returns the user's message for an error with a `code`, such as an ApiError or a field error. */
 export function formatError(error, fallbackKey = 'errors.unexpected') {
-  return t(`errors.${error.code}`, { ...error.parameters, defaultValue: t(fallbackKey) });
+  const waitTime = error.retryAfterSec && formatWaitTime(error.retryAfterSec);
+  return t(`errors.${error.code}`, { waitTime, ...error.parameters, defaultValue: t(fallbackKey) });
 }
