@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MD3LightTheme, PaperProvider } from 'react-native-paper';
@@ -6,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLORS, TONES } from '../constants/theme';
 import { FeedbackHost } from './FeedbackHost';
 import { Icon } from './Icon';
+import { Column } from './Layout';
 
 const PAPER_THEME = {
   ...MD3LightTheme,
@@ -20,15 +22,19 @@ const PAPER_THEME = {
 };
 const PAPER_SETTINGS = { icon: Icon };
 
-export function AppProviders({ children }) {
+/** An `overlay` element covers the screens, dialogs and sheets, which stay mounted below it. */
+export function AppProviders({ overlay, children }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
-            {children}
-            <FeedbackHost />
-          </PaperProvider>
+          <Column isExpanded collapsable={false} aria-hidden={Boolean(overlay)}>
+            <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
+              {children}
+              <FeedbackHost />
+            </PaperProvider>
+          </Column>
+          {overlay && <View style={StyleSheet.absoluteFill}>{overlay}</View>}
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
