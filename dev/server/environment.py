@@ -2,7 +2,7 @@
 
 from dev.server.database import DATABASE_URL, build_maintenance_url, create_database_if_absent
 from purnama.settings import Settings
-from purnama.startup import check_database_connection, upgrade_database
+from purnama.startup import check_database_connection, check_database_url, upgrade_database
 
 SECRET_KEY = "development-only-key-that-protects-nothing"
 
@@ -12,6 +12,7 @@ def build_dev_settings(**overrides: int) -> Settings:
 
 
 def prepare_database(settings: Settings) -> None:
+    check_database_url(settings.database_url)
     check_database_connection(build_maintenance_url(settings.database_url))
     create_database_if_absent(settings.database_url)
     upgrade_database(settings)

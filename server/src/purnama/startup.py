@@ -9,6 +9,7 @@ from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
+from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,11 +34,17 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         sys.exit(f"Invalid environment. {'; '.join(problems)}")
 
 
-def check_database_connection(database_url: str) -> None:
+def check_database_url(database_url: str) -> None:
     try:
-        create_sync_engine(database_url).connect().close()
+        make_url(database_url)
     except (ArgumentError, ValueError):
         sys.exit("DATABASE_URL must have the form postgresql://user:password@host/database")
+
+
+def check_database_connection(database_url: str) -> None:
+    check_database_url(database_url)
+    try:
+        create_sync_engine(database_url).connect().close()
     except DBAPIError as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}")
 
