@@ -15,6 +15,8 @@ import { joinParts } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { syncNow } from '../../store/syncStore';
 import { CtgConclusionCard } from '../ctg/CtgConclusionCard';
+import { ProgressLink } from '../progress/ProgressLink';
+import { ReferralCards } from '../referrals/ReferralCards';
 import { SuggestionBanners } from '../risks/SuggestionBanners';
 import { VisitSuggestionCard } from '../schedule/VisitSuggestionCard';
 import { withRecords } from '../sessions/withRecords';
@@ -43,6 +45,7 @@ function SummaryCard({ episode, assessment }) {
         <Divider />
         <DividedList>
           <RiskSummary pregnancyId={episode.pregnancy.id} assessment={assessment} />
+          <ProgressLink episode={episode} />
           <IdentityRow episode={episode} />
         </DividedList>
       </Column>
@@ -84,6 +87,7 @@ function PatientDetail({ episode }) {
       {isActive && <PromptBanner pregnancyId={pregnancy.id} assessment={assessment} />}
       <SummaryCard episode={episode} assessment={assessment} />
       {isActive && <SuggestionBanners episode={episode} isMasked />}
+      <ReferralCards episode={episode} />
       <CtgConclusionCard episode={episode} />
       {isActive && !isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
       <SegmentPager episode={episode} />
