@@ -6,7 +6,10 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { useClockTicks } from './hooks/useClockTicks';
 import { setLanguage } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
+import { LockScreen } from './screens/auth/LockScreen';
 import { setPlatform } from './services/platform';
+import { selectIsCovered, useAppLockStore } from './store/appLockStore';
+import { useAuthStore } from './store/authStore';
 import { updateClock } from './store/clockStore';
 
 function initializeApp(platform) {
@@ -20,10 +23,12 @@ export function App({ platform }) {
   // A state initializer runs once and before the first render of the children.
   useState(() => initializeApp(platform));
   useClockTicks();
+  const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
+  const isCovered = useAppLockStore(selectIsCovered);
 
   return (
     <ErrorBoundary>
-      <AppProviders>
+      <AppProviders overlay={isSignedIn && isCovered && <LockScreen />}>
         <StatusBar style="dark" />
         <RootNavigator />
       </AppProviders>

@@ -5,7 +5,13 @@ export async function openApp(page) {
   await page.goto(process.env.E2E_PREVIEW_URL);
 }
 
+/** `destinationType` is 'phone' or 'email'. */
+export async function chooseDestinationType(page, destinationType) {
+  await page.getByRole('tab', { name: t(`accounts.${destinationType}`) }).click();
+}
+
 export async function submitSignIn(page, { email, password }) {
+  await chooseDestinationType(page, 'email');
   await fillFields(page, { [t('accounts.email')]: email, [t('accounts.password')]: password });
   await pressButton(page, t('accounts.signIn'));
 }

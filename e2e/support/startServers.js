@@ -19,6 +19,7 @@ export default async function startServers() {
 
   process.env.E2E_PREVIEW_URL = previewUrl;
   process.env.E2E_API_URL = apiServer.apiUrl;
+  process.env.E2E_DATABASE_URL = apiServer.databaseUrl;
 
   return async function stopServers() {
     previewServer.kill();

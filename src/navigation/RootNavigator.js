@@ -1,16 +1,30 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useLanguageUpload } from '../hooks/useLanguageUpload';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
+import { restoreAppLock } from '../store/appLockStore';
 import { reloadRecords, restoreSignIn, useAuthStore } from '../store/authStore';
 import { listDrafts } from '../store/draftsStore';
 import { clearFeedback } from '../store/feedbackStore';
+import { restoreLanguage } from '../store/languageSetting';
 import { useRecordsStore } from '../store/recordsStore';
+import { AdminNavigator } from './AdminNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { MidwifeNavigator } from './MidwifeNavigator';
 import { ObstetricianNavigator } from './ObstetricianNavigator';
 
-const NAVIGATORS_BY_ROLE = { midwife: MidwifeNavigator, obstetrician: ObstetricianNavigator };
+const NAVIGATORS_BY_ROLE = {
+  admin: AdminNavigator,
+  midwife: MidwifeNavigator,
+  obstetrician: ObstetricianNavigator,
+};
+
+/** The settings come first, so that no record is drawn before the app lock applies. */
+async function restoreApp() {
+  await Promise.all([restoreLanguage(), restoreAppLock()]);
+  await restoreSignIn();
+}
 
 /** Reopens the forms that were open when the app was killed or the sign-in expired. */
 function buildInitialState() {
@@ -24,6 +38,7 @@ function SignedInNavigator({ role }) {
   const loadError = useRecordsStore((state) => state.loadError);
   const RoleNavigator = NAVIGATORS_BY_ROLE[role];
 
+  useLanguageUpload();
   useEffect(() => clearFeedback, []);
 
   if (role === 'midwife' && !isLoaded)
@@ -42,7 +57,7 @@ export function RootNavigator() {
 
   // Clearing the error retries.
   useEffect(() => {
-    if (!restoreError) restoreSignIn().catch(setRestoreError);
+    if (!restoreError) restoreApp().catch(setRestoreError);
   }, [restoreError]);
 
   if (status === 'loading')

@@ -1,1 +1,156 @@
-export const accounts = { signIn: 'Sign in', email: 'E-mail', password: 'Password' };
+import { about } from './about';
+
+export const accounts = {
+  tagline: 'Records for pregnancy, birth and after',
+  signIn: 'Sign in',
+  register: 'Register',
+  sendCode: 'Send code',
+  forgotPassword: 'Forgot your password?',
+  noAccountQuestion: 'No account yet?',
+  hasAccountQuestion: 'Already have an account?',
+  haveInvitation: 'I have an invitation code',
+  language: 'Language',
+  phone: 'Phone number',
+  email: 'E-mail',
+  password: 'Password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  passwordHint: 'At least %{minLength} characters.',
+  name: 'Full name',
+  strNumber: 'STR number',
+  strNumberHint: 'As on your registration certificate.',
+  practiceType: 'Practice type',
+  invitationCode: 'Invitation code',
+  invitationCodeHint: '8 letters and digits, from the SMS or e-mail.',
+  optional: 'Optional.',
+  discardQuestion: 'Discard your entries?',
+  discard: 'Discard',
+  placeholders: { phone: '08xx-xxxx-xxxx', email: 'name@example.com' },
+  codeHints: {
+    phone: 'A 6-digit code will be sent by SMS.',
+    email: 'A 6-digit code will be sent to this address.',
+  },
+  roles: { midwife: 'Midwife', admin: 'Admin', obstetrician: 'Obstetrician' },
+  practiceTypes: {
+    puskesmas: 'Puskesmas',
+    hospital: 'Hospital',
+    clinic: 'Clinic',
+    pmb: 'PMB',
+    village: 'Village midwife',
+  },
+  notices: {
+    expired: {
+      title: 'Please sign in again.',
+      message: 'Your sign-in has expired. Your drafts and unsent records are still on this phone.',
+    },
+    removed: {
+      title: 'Your access was ended.',
+      message:
+        'Unsent records stay on this phone. If you are invited back, sign in as before to send them.',
+    },
+  },
+  registration: {
+    question: 'Does your facility already use Purnama?',
+    explanation: 'Midwives share their patients only when they join one facility by invitation.',
+    answers: {
+      existingFacility: { title: 'Yes, it does', subtitle: 'Join with an invitation code' },
+      newFacility: {
+        title: 'Not yet, or I work alone',
+        subtitle: 'Register a new facility or practice',
+      },
+      obstetrician: { title: 'I am an obstetrician', subtitle: 'Register with an invitation code' },
+    },
+    withInvitation: 'With an invitation',
+    withNewFacility: 'New facility or practice',
+    identity: 'About you',
+    workplace: 'Where you work',
+    invitationHelp:
+      'No code yet? Ask your facility’s manager, or the Purnama operator if you are an obstetrician. Already registered? Sign in and enter the code under Profile › Facility.',
+    invitedStrHint: 'Required for midwives only.',
+    invitedHints: {
+      phone: 'The number that received the invitation.',
+      email: 'The address that received the invitation.',
+    },
+  },
+  code: {
+    title: 'Enter the code',
+    label: '6-digit code',
+    sentTo: 'Look for the 6-digit code sent to',
+    submitLabels: {
+      signIn: 'Sign in',
+      registration: 'Create account',
+      passwordReset: 'Save and sign in',
+    },
+    resend: 'Send a new code',
+    resendCountdown: 'Send a new code in %{seconds} s',
+    resent: 'A new code was sent',
+    helpTitle: 'No code?',
+    help: {
+      phone: 'Check the number and your signal. A code is valid for 10 minutes.',
+      email: 'Check the address and your spam folder. A code is valid for 10 minutes.',
+    },
+  },
+  passwordReset: {
+    title: 'Reset password',
+    explanation: 'We will e-mail you a code to choose a new password.',
+    phoneNote: 'Registered with a phone number? You need no password: sign in with an SMS code.',
+  },
+  passwordChange: {
+    title: 'Change password',
+    otherPhones: 'You stay signed in here. On any other phone you will have to sign in again.',
+    saved: 'Password changed',
+  },
+  profile: {
+    edit: 'Edit profile',
+    saved: 'Profile saved',
+    fixedDestination: 'You sign in with this. It cannot be changed.',
+    settings: 'Settings',
+    security: 'Security',
+  },
+  appLock: {
+    title: 'App lock',
+    methods: 'Fingerprint, face or phone PIN',
+    timing: 'At start and after 1 minute away',
+    noScreenLock: 'First set a PIN or fingerprint in your phone’s settings.',
+    prompt: 'Unlock Purnama',
+    lockedTitle: 'Purnama is locked',
+    lockedMessage: 'Use your fingerprint, face or phone PIN.',
+    unlock: 'Unlock',
+    fallbackTitle: 'Cannot unlock?',
+    fallbackMessage: 'Sign out, then sign in with your SMS code or password.',
+  },
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out of Purnama?',
+    pending: {
+      one: '1 record has not been sent. It stays on this phone and is sent when you sign in here again.',
+      other:
+        '%{count} records have not been sent. They stay on this phone and are sent when you sign in here again.',
+    },
+    cache: 'Data that is already on the server is removed from this phone until you sign in again.',
+    offline: 'You are offline. Signing in again needs a connection.',
+  },
+  about,
+  errors: {
+    invalid_credentials: 'The e-mail or password is wrong. Check both, or reset your password.',
+    wrong_password: 'This is not your current password.',
+    invalid_token: 'Your sign-in has expired. Sign in again.',
+    access_removed:
+      'This account’s access was ended. Ask to be invited back, then sign in as before. To work at another facility, register again.',
+    account_exists: 'You already have an account. Sign in instead.',
+    code_incomplete: 'Enter all 6 digits.',
+    code_incorrect: 'The code is wrong. Check the newest message and try again.',
+    code_expired: 'The code has expired. Ask for a new code.',
+    code_exhausted: 'The code was wrong 5 times and no longer works. Ask for a new code.',
+    resend_too_soon: 'A message was just sent. Ask for a new code in %{waitTime}.',
+    too_many_codes: 'Too many codes were requested. Try again in %{waitTime}.',
+    too_many_attempts: 'Too many wrong attempts. Try again in %{waitTime}.',
+    invalid_invitation:
+      'This code is wrong, has expired or was sent to another number or e-mail. Check it, or ask for a new invitation.',
+    invalid_str_number: 'An STR number has 7 to 25 letters and digits.',
+    invalid_time_zone:
+      'The phone’s time zone is not recognised. Choose a city in its date and time settings.',
+    one_destination: 'Enter either a phone number or an e-mail address.',
+    server_unavailable: 'The server has a problem. Try again in a few minutes.',
+  },
+};

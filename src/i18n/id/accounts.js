@@ -1,1 +1,151 @@
-export const accounts = { signIn: 'Masuk', email: 'E-mail', password: 'Kata sandi' };
+import { about } from './about';
+
+export const accounts = {
+  tagline: 'Catatan ibu hamil, bersalin, dan nifas',
+  signIn: 'Masuk',
+  register: 'Daftar',
+  sendCode: 'Kirim kode',
+  forgotPassword: 'Lupa kata sandi?',
+  noAccountQuestion: 'Belum punya akun?',
+  hasAccountQuestion: 'Sudah punya akun?',
+  haveInvitation: 'Saya punya kode undangan',
+  language: 'Bahasa',
+  phone: 'Nomor HP',
+  email: 'E-mail',
+  password: 'Kata sandi',
+  currentPassword: 'Kata sandi saat ini',
+  newPassword: 'Kata sandi baru',
+  passwordHint: 'Minimal %{minLength} karakter.',
+  name: 'Nama lengkap',
+  strNumber: 'Nomor STR',
+  strNumberHint: 'Sesuai Surat Tanda Registrasi Anda.',
+  practiceType: 'Jenis praktik',
+  invitationCode: 'Kode undangan',
+  invitationCodeHint: '8 huruf dan angka, dari SMS atau e-mail.',
+  optional: 'Boleh dikosongkan.',
+  discardQuestion: 'Buang isian ini?',
+  discard: 'Buang',
+  placeholders: { phone: '08xx-xxxx-xxxx', email: 'nama@contoh.com' },
+  codeHints: {
+    phone: 'Kode 6 angka akan dikirim lewat SMS.',
+    email: 'Kode 6 angka akan dikirim ke e-mail ini.',
+  },
+  roles: { midwife: 'Bidan', admin: 'Admin', obstetrician: 'Dokter SpOG' },
+  practiceTypes: {
+    puskesmas: 'Puskesmas',
+    hospital: 'Rumah sakit',
+    clinic: 'Klinik',
+    pmb: 'PMB',
+    village: 'Bidan desa',
+  },
+  notices: {
+    expired: {
+      title: 'Silakan masuk lagi.',
+      message:
+        'Masa masuk Anda berakhir. Draf dan catatan yang belum terkirim tetap ada di HP ini.',
+    },
+    removed: {
+      title: 'Akses Anda dihentikan.',
+      message:
+        'Catatan yang belum terkirim tetap ada di HP ini. Jika diundang kembali, masuk seperti biasa untuk mengirimnya.',
+    },
+  },
+  registration: {
+    question: 'Apakah faskes Anda sudah memakai Purnama?',
+    explanation:
+      'Data pasien hanya bisa dipakai bersama jika bidan bergabung di satu faskes lewat undangan.',
+    answers: {
+      existingFacility: { title: 'Ya, sudah', subtitle: 'Gabung dengan kode undangan' },
+      newFacility: {
+        title: 'Belum, atau praktik sendiri',
+        subtitle: 'Daftarkan faskes atau praktik baru',
+      },
+      obstetrician: { title: 'Saya dokter SpOG', subtitle: 'Daftar dengan kode undangan' },
+    },
+    withInvitation: 'Dengan undangan',
+    withNewFacility: 'Faskes atau praktik baru',
+    identity: 'Data diri',
+    workplace: 'Tempat praktik',
+    invitationHelp:
+      'Belum punya kode? Minta ke pengelola faskes, atau ke operator Purnama untuk dokter SpOG. Sudah punya akun? Masuk, lalu isi kode di Profil › Faskes.',
+    invitedStrHint: 'Wajib untuk bidan saja.',
+    invitedHints: {
+      phone: 'Nomor yang menerima undangan.',
+      email: 'Alamat yang menerima undangan.',
+    },
+  },
+  code: {
+    title: 'Masukkan kode',
+    label: 'Kode 6 angka',
+    sentTo: 'Lihat kode 6 angka yang dikirim ke',
+    submitLabels: { signIn: 'Masuk', registration: 'Buat akun', passwordReset: 'Simpan dan masuk' },
+    resend: 'Kirim kode baru',
+    resendCountdown: 'Kirim kode baru dalam %{seconds} detik',
+    resent: 'Kode baru sudah dikirim',
+    helpTitle: 'Kode belum masuk?',
+    help: {
+      phone: 'Periksa nomor dan sinyal Anda. Kode berlaku 10 menit.',
+      email: 'Periksa alamat dan folder spam. Kode berlaku 10 menit.',
+    },
+  },
+  passwordReset: {
+    title: 'Atur ulang kata sandi',
+    explanation: 'Kami akan mengirim kode lewat e-mail untuk membuat kata sandi baru.',
+    phoneNote: 'Mendaftar dengan nomor HP? Tidak perlu kata sandi, cukup masuk dengan kode SMS.',
+  },
+  passwordChange: {
+    title: 'Ganti kata sandi',
+    otherPhones: 'Anda tetap masuk di HP ini. Di HP lain, Anda perlu masuk lagi.',
+    saved: 'Kata sandi diganti',
+  },
+  profile: {
+    edit: 'Ubah profil',
+    saved: 'Profil disimpan',
+    fixedDestination: 'Dipakai untuk masuk dan tidak bisa diubah.',
+    settings: 'Pengaturan',
+    security: 'Keamanan',
+  },
+  appLock: {
+    title: 'Kunci aplikasi',
+    methods: 'Sidik jari, wajah, atau PIN HP',
+    timing: 'Saat dibuka dan setelah ditinggal 1 menit',
+    noScreenLock: 'Atur dulu PIN atau sidik jari di pengaturan HP.',
+    prompt: 'Buka kunci Purnama',
+    lockedTitle: 'Purnama terkunci',
+    lockedMessage: 'Gunakan sidik jari, wajah, atau PIN HP.',
+    unlock: 'Buka kunci',
+    fallbackTitle: 'Tidak bisa membuka?',
+    fallbackMessage: 'Keluar, lalu masuk dengan kode SMS atau kata sandi.',
+  },
+  signOut: {
+    action: 'Keluar',
+    question: 'Keluar dari Purnama?',
+    pending:
+      '%{count} catatan belum terkirim. Catatan itu tetap ada di HP ini dan dikirim saat Anda masuk lagi di sini.',
+    cache: 'Data yang sudah ada di server dihapus dari HP ini sampai Anda masuk lagi.',
+    offline: 'Sekarang tidak ada sinyal. Untuk masuk lagi, Anda perlu internet.',
+  },
+  about,
+  errors: {
+    invalid_credentials: 'E-mail atau kata sandi salah. Periksa lagi, atau atur ulang kata sandi.',
+    wrong_password: 'Kata sandi saat ini salah.',
+    invalid_token: 'Masa masuk Anda berakhir. Silakan masuk lagi.',
+    access_removed:
+      'Akses akun ini dihentikan. Minta diundang kembali, lalu masuk seperti biasa. Untuk bekerja di faskes lain, daftar ulang.',
+    account_exists: 'Anda sudah punya akun. Silakan masuk.',
+    code_incomplete: 'Isi keenam angkanya.',
+    code_incorrect: 'Kode salah. Lihat pesan terbaru, lalu coba lagi.',
+    code_expired: 'Kode sudah kedaluwarsa. Minta kode baru.',
+    code_exhausted: 'Kode salah 5 kali dan tidak berlaku lagi. Minta kode baru.',
+    resend_too_soon: 'Pesan baru saja dikirim. Minta kode baru dalam %{waitTime}.',
+    too_many_codes: 'Terlalu sering meminta kode. Coba lagi dalam %{waitTime}.',
+    too_many_attempts: 'Terlalu banyak percobaan yang salah. Coba lagi dalam %{waitTime}.',
+    invalid_invitation:
+      'Kode salah, kedaluwarsa, atau dikirim ke nomor atau e-mail lain. Periksa lagi, atau minta undangan baru.',
+    invalid_str_number: 'Nomor STR terdiri dari 7 sampai 25 huruf dan angka.',
+    invalid_time_zone:
+      'Zona waktu HP tidak dikenali. Pilih kota di pengaturan tanggal dan waktu HP.',
+    one_destination: 'Isi salah satu: nomor HP atau e-mail.',
+    server_unavailable: 'Server sedang bermasalah. Coba beberapa menit lagi.',
+  },
+};

@@ -1,0 +1,156 @@
+import {
+  assignPhoneNumber,
+  buildWrongCode,
+  createEmail,
+  enterCode,
+  expireCodes,
+  openProfileRow,
+  pressRow,
+  requestSignInCode,
+  waitForCode,
+} from './support/accounts';
+import { chooseOption, fillFields, findText, openTab, pressButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { callApi } from './support/records';
+import { chooseDestinationType, openApp, signIn } from './support/signIn';
+
+const NEW_PASSWORD = 'bulan purnama 15';
+
+const findFirstPatientButton = (page) =>
+  page.getByRole('button', { name: 'Add your first patient' });
+
+async function fetchSignedInEmail(email, password) {
+  const { account } = await callApi({}, 'POST', '/auth/login', { email, password });
+  return account.user.email;
+}
+
+test('acceptance 1: registering by e-mail opens an empty Home with a disabled cohort report', async ({
+  page,
+}) => {
+  const email = createEmail();
+  await openApp(page);
+
+  await pressRow(page, 'Register');
+  await pressRow(page, 'Not yet');
+  await chooseOption(page, 'Practice type', 'PMB');
+  await chooseDestinationType(page, 'email');
+  await fillFields(page, {
+    'Full name': 'Ayu Lestari',
+    'STR number': '14 02 5 2 1 19-1234567',
+    'Facility name': 'PMB Ayu',
+    'E-mail': `${email.toUpperCase()} `,
+    Password: NEW_PASSWORD,
+  });
+  await pressButton(page, 'Send code');
+  await enterCode(page, await waitForCode(email));
+
+  await expect(findFirstPatientButton(page)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Cohort report — coming soon' })).toBeDisabled();
+});
+
+test('accounts: phone sign-in accepts the SMS code after a wrong one', async ({
+  page,
+  midwife,
+}) => {
+  const phone = assignPhoneNumber(midwife);
+  await openApp(page);
+  await requestSignInCode(page, phone);
+  const code = await waitForCode(phone);
+
+  await enterCode(page, buildWrongCode(code));
+  await expect(page.getByRole('alert')).toContainText('The code is wrong');
+  await enterCode(page, code);
+
+  await expect(findFirstPatientButton(page)).toBeVisible();
+});
+
+test('accounts: an expired code asks for a new one', async ({ page, midwife }) => {
+  const phone = assignPhoneNumber(midwife);
+  await openApp(page);
+  await requestSignInCode(page, phone);
+  const code = await waitForCode(phone);
+
+  expireCodes(phone);
+  await enterCode(page, code);
+
+  await expect(page.getByRole('alert')).toContainText('The code has expired. Ask for a new code.');
+});
+
+test('accounts: a password reset signs in and sets the new password', async ({ page, midwife }) => {
+  await openApp(page);
+  await chooseDestinationType(page, 'email');
+  await fillFields(page, { 'E-mail': midwife.email });
+
+  await pressButton(page, 'Forgot your password?');
+  await pressButton(page, 'Send code');
+  await enterCode(page, await waitForCode(midwife.email));
+  await fillFields(page, { 'New password': NEW_PASSWORD });
+  await pressButton(page, 'Save and sign in');
+
+  await expect(findFirstPatientButton(page)).toBeVisible();
+  expect(await fetchSignedInEmail(midwife.email, NEW_PASSWORD)).toBe(midwife.email);
+});
+
+test('accounts: a password change ends the sign-in of the other phone only', async ({
+  page,
+  secondPage,
+  midwife,
+}) => {
+  await Promise.all([signIn(page, midwife), signIn(secondPage, midwife)]);
+
+  await openProfileRow(page, 'Change password');
+  await fillFields(page, { 'Current password': midwife.password, 'New password': NEW_PASSWORD });
+  await pressButton(page, 'Save');
+
+  await expect(findText(secondPage, 'Your sign-in has expired')).toBeVisible();
+  await pressButton(page, 'Edit profile');
+  await fillFields(page, { 'Full name': 'Ayu Lestari, S.Keb' });
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Ayu Lestari, S.Keb')).toBeVisible();
+});
+
+test('accounts: the language pill keeps the typed number', async ({ page }) => {
+  await openApp(page);
+  await fillFields(page, { 'Phone number': '0812 3456' });
+
+  await pressRow(page, 'Language');
+  await page.getByRole('radio', { name: 'Bahasa Indonesia' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Nomor HP' })).toHaveValue('0812 3456');
+});
+
+test('accounts: a language switch applies at once, on the server and after a restart', async ({
+  page,
+  midwife,
+}) => {
+  await signIn(page, midwife);
+
+  await openProfileRow(page, 'Language');
+  await page.getByRole('radio', { name: 'Bahasa Indonesia' }).click();
+
+  await expect(findText(page, 'Kunci aplikasi')).toBeVisible();
+  await expect.poll(async () => (await callApi(midwife, 'GET', '/me')).user.language).toBe('id');
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Beranda' })).toBeVisible();
+});
+
+test('accounts: the app lock hides the app at start until she unlocks it', async ({
+  page,
+  midwife,
+}) => {
+  await signIn(page, midwife);
+  await openTab(page, 'Profile');
+  page.once('dialog', (prompt) => prompt.accept());
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
+
+  // Without a listener, Playwright dismisses the prompt.
+  await page.reload();
+  await expect(findText(page, 'Cannot unlock?')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home', includeHidden: true })).toBeAttached();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  page.once('dialog', (prompt) => prompt.accept());
+  await pressButton(page, 'Unlock');
+  await expect(findFirstPatientButton(page)).toBeVisible();
+});

@@ -1,0 +1,47 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DividedList } from '../../components/Layout';
+import { DetailRow, ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { t } from '../../i18n';
+import { refreshMembers } from '../../store/facilityActions';
+import { formatTimeZone } from './timeZones';
+
+export function FacilityScreen({ navigation }) {
+  const { user, facility, members } = useAccount();
+  const managerNames = members.filter((member) => member.canManageFacility).map(({ name }) => name);
+  const editButton = user.canManageFacility && (
+    <Button
+      icon="edit"
+      label={t('facility.edit')}
+      onPress={() => navigation.navigate('FacilityForm')}
+    />
+  );
+
+  return (
+    <Screen title={t('facility.title')} footer={editButton} onRefresh={refreshMembers}>
+      <Card title={facility.name}>
+        <DividedList>
+          <DetailRow
+            label={t('accounts.practiceType')}
+            value={t(`accounts.practiceTypes.${facility.type}`)}
+          />
+          <DetailRow label={t('facility.district')} value={facility.district ?? '–'} />
+          <DetailRow label={t('facility.timeZone')} value={formatTimeZone(facility.timeZone)} />
+          <DetailRow label={t('facility.manager')} value={managerNames.join('\n')} />
+        </DividedList>
+      </Card>
+      {user.role === 'midwife' && (
+        <Card isCompact>
+          <ListRow
+            icon="group-add"
+            title={t('facility.join.title')}
+            subtitle={t('accounts.haveInvitation')}
+            onPress={() => navigation.navigate('JoinFacility')}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { FacilityFormScreen } from './FacilityFormScreen';
+import { FacilityScreen } from './FacilityScreen';
+import { InvitationFormScreen } from './InvitationFormScreen';
+import { JoinFacilityScreen } from './JoinFacilityScreen';
+import { MemberRemovalScreen } from './MemberRemovalScreen';
+import { MembersScreen } from './MembersScreen';
+
+export const FACILITY_ROUTES = {
+  Facility: FacilityScreen,
+  FacilityForm: FacilityFormScreen,
+  JoinFacility: JoinFacilityScreen,
+  Members: MembersScreen,
+  MemberRemoval: MemberRemovalScreen,
+  InvitationForm: InvitationFormScreen,
+};

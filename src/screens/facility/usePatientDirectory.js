@@ -1,0 +1,32 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+
+import { PATIENT_DIRECTORY_KEY } from '../../api/accountsApi';
+import { getAccountsApi } from '../../store/accountActions';
+import { queryClient } from '../../store/queryClient';
+
+/** A patient who is added between two requests shifts another into a second page. */
+function listUniquePatients({ pages }) {
+  const entries = pages.flatMap((page) => page.patients.map((patient) => [patient.id, patient]));
+  return Array.from(new Map(entries).values());
+}
+
+/** Returns the server's patients for `{ query, archived }`, in the form of `useServerList`. */
+export function usePatientDirectory(search) {
+  const { data, error, isLoading, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(
+    {
+      queryKey: [...PATIENT_DIRECTORY_KEY, search],
+      queryFn: ({ pageParam, signal }) =>
+        getAccountsApi().searchPatients({ ...search, offset: pageParam }, signal),
+      initialPageParam: 0,
+      getNextPageParam: (page) => page.nextOffset,
+      select: listUniquePatients,
+      placeholderData: keepPreviousData,
+      // A paused offline request would keep showing the previous search's patients.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+    },
+    queryClient,
+  );
+  const loadNextPage = () => hasNextPage && fetchNextPage({ cancelRefetch: false });
+  return { data, error, isLoading, refetch: () => refetch(), loadNextPage };
+}
