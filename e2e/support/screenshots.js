@@ -27,7 +27,7 @@ function measureOverflow() {
   return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-async function resizeViewport(page, viewport) {
+export async function resizeViewport(page, viewport) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }

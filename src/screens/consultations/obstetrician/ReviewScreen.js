@@ -61,8 +61,6 @@ function Review({ query }) {
 
   return (
     <Screen
-      // Each segment starts at its own top.
-      key={segment}
       title={consultation.patientName}
       subtitle={joinParts(formatGpa(summary), formatGestationalAge(summary.gaDays))}
       headerTrailing={
