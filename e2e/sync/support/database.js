@@ -2,10 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 10;
+const POLL_TIMEOUT_MS = 20_000;
 const COUNT_WRITING_TRANSACTIONS = `
   SELECT count(*) FROM pg_locks
   WHERE database = (SELECT oid FROM pg_database WHERE datname = current_database())
-    AND relation = 'applied_operations'::regclass AND mode = 'RowExclusiveLock'`;
+    AND relation = 'records'::regclass AND mode = 'RowExclusiveLock'`;
 
 function runSql(databaseUrl, sql) {
   const options = ['--no-psqlrc', '--quiet', '--tuples-only', '--set=ON_ERROR_STOP=1'];
@@ -23,7 +24,10 @@ export function createBackup(databaseUrl) {
 
 /** Resolves when a transaction has applied an operation and has not yet committed. */
 export async function waitForUncommittedBatch(databaseUrl) {
-  do {
+  const deadlineMs = Date.now() + POLL_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
     await sleep(POLL_INTERVAL_MS);
-  } while (Number(runSql(databaseUrl, COUNT_WRITING_TRANSACTIONS)) === 0);
+    if (Number(runSql(databaseUrl, COUNT_WRITING_TRANSACTIONS)) > 0) return;
+  }
+  throw new Error(`no transaction wrote to records within ${POLL_TIMEOUT_MS} ms`);
 }
