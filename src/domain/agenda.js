@@ -1,9 +1,8 @@
 // An entry is the caseload's `{ episode, assessment }`. An agenda item is one visit of an entry:
 // `{ visit, episode, assessment, dueTimestamp }`.
-import { addDays, toCalendarDate, toInstant, toTimestamp } from './calendarDates';
+import { addDays, isEarlier, toCalendarDate, toInstant, toTimestamp } from './calendarDates';
+import { memoizeChunks } from './memoizeChunks';
 import { getVisitStatus, isVisitOpen, isVisitOverdue } from './visits';
-
-const itemCache = new WeakMap();
 
 /** Returns whether visits can be planned in `episode`: it is neither closed nor archived. */
 export function isUnderCare({ patient, pregnancy }) {
@@ -16,7 +15,7 @@ export function getDisplayStatus(visit, now) {
 }
 
 /** Returns the epoch milliseconds of local midnight at the start of the calendar `date`. */
-export function getMidnightTimestamp(date, timeZone) {
+function getMidnightTimestamp(date, timeZone) {
   return toTimestamp(toInstant(date, '00:00', timeZone));
 }
 
@@ -26,60 +25,77 @@ export function getWeekRange(date) {
   return { startsOn, endsOn: addDays(startsOn, 6) };
 }
 
-/** Returns the memoized items of `entry`. A visit that is still open after care ended is omitted. */
-export function listEntryItems(entry) {
-  let items = itemCache.get(entry);
-  if (!items) {
-    const { episode, assessment } = entry;
-    const visits = isUnderCare(episode)
-      ? episode.visits
-      : episode.visits.filter((visit) => !isVisitOpen(visit));
-    items = visits.map((visit) => ({
-      visit,
-      episode,
-      assessment,
-      dueTimestamp: toTimestamp(visit.dueAt),
-    }));
-    itemCache.set(entry, items);
-  }
-  return items;
+/** A visit that is still open after care ended is hidden until its cancellation syncs. */
+function isVisitShown(visit, episode) {
+  return !isVisitOpen(visit) || isUnderCare(episode);
+}
+
+/** Returns the items of `entry`, limited to the visits that satisfy the optional `isSelected`. */
+export function listEntryItems({ episode, assessment }, isSelected = () => true) {
+  return episode.visits
+    .filter((visit) => isSelected(visit) && isVisitShown(visit, episode))
+    .map((visit) => ({ visit, episode, assessment, dueTimestamp: toTimestamp(visit.dueAt) }));
 }
 
 /** A midwife's scope holds her patients' visits and those she planned. A null `ownerId` holds all. */
-export function isItemInScope({ visit, episode }, ownerId) {
+function isItemInScope({ visit, episode }, ownerId) {
   return !ownerId || visit.ownerId === ownerId || episode.patient.ownerId === ownerId;
 }
 
-export function compareDueTimes(first, second) {
-  return first.dueTimestamp - second.dueTimestamp;
+const compareDueTimes = (first, second) => first.dueTimestamp - second.dueTimestamp;
+
+function selectItems(entries, ownerId, isSelected) {
+  return entries
+    .flatMap((entry) => listEntryItems(entry, isSelected))
+    .filter((item) => isItemInScope(item, ownerId));
 }
 
-function selectItems(caseload, ownerId, isSelected) {
-  const items = [];
-  function addItem(item) {
-    if (isSelected(item) && isItemInScope(item, ownerId)) items.push(item);
+const selectOpenItemsBefore = memoizeChunks((entries, { endTimestamp, ownerId }) =>
+  selectItems(
+    entries,
+    ownerId,
+    (visit) => isVisitOpen(visit) && isEarlier(visit.dueAt, endTimestamp),
+  ),
+);
+
+/** Each item also gets its local `date`. */
+function selectItemsInRange(entries, { startsOn, endsOn, timeZone, ownerId }) {
+  const startTimestamp = getMidnightTimestamp(startsOn, timeZone);
+  const endTimestamp = getMidnightTimestamp(addDays(endsOn, 1), timeZone);
+  function isInRange(visit) {
+    const dueTimestamp = toTimestamp(visit.dueAt);
+    return startTimestamp <= dueTimestamp && dueTimestamp < endTimestamp;
   }
-  caseload.forEach((entry) => listEntryItems(entry).forEach(addItem));
-  return items.sort(compareDueTimes);
+  return selectItems(entries, ownerId, isInRange).map((item) => ({
+    ...item,
+    date: toCalendarDate(item.dueTimestamp, timeZone),
+  }));
 }
 
-/**
- * Splits the open items of earlier dates, given in time order, into `{ overdue, missed }`, each
- * with the most recent first.
- */
-export function groupLateItems(items, now) {
-  const groups = { overdue: [], missed: [] };
-  items.forEach((item) => {
-    groups[getVisitStatus(item.visit, now) === 'missed' ? 'missed' : 'overdue'].push(item);
-  });
-  return { overdue: groups.overdue.reverse(), missed: groups.missed.reverse() };
+// A cache holds one range, and Home and Schedule are mounted together.
+const selectTodayItems = memoizeChunks(selectItemsInRange);
+const selectCalendarItems = memoizeChunks(selectItemsInRange);
+
+/** Returns today's open items in time order, then the done ones. */
+export function listTodayItems(caseload, { today, timeZone }, ownerId) {
+  const items = selectTodayItems(caseload, { startsOn: today, endsOn: today, timeZone, ownerId })
+    .flat()
+    .sort(compareDueTimes);
+  return ['planned', 'done'].flatMap((status) =>
+    items.filter(({ visit }) => visit.status === status),
+  );
 }
 
-/** Returns `{ overdue, missed }`: the items before today that nobody has handled. */
+/** Returns `{ overdue, missed }`: the open items before today, each with the most recent first. */
 export function findLateItems(caseload, { now, today, timeZone }, ownerId) {
-  const todayTimestamp = getMidnightTimestamp(today, timeZone);
-  const isLate = (item) => item.visit.status === 'planned' && item.dueTimestamp < todayTimestamp;
-  return groupLateItems(selectItems(caseload, ownerId, isLate), now);
+  const endTimestamp = getMidnightTimestamp(today, timeZone);
+  const items = selectOpenItemsBefore(caseload, { endTimestamp, ownerId })
+    .flat()
+    .sort(compareDueTimes)
+    .reverse();
+  const missedIndex = items.findIndex(({ visit }) => getVisitStatus(visit, now) === 'missed');
+  const overdueCount = missedIndex < 0 ? items.length : missedIndex;
+  return { overdue: items.slice(0, overdueCount), missed: items.slice(overdueCount) };
 }
 
 /**
@@ -87,17 +103,13 @@ export function findLateItems(caseload, { now, today, timeZone }, ownerId) {
  * visit. `visitCount` excludes cancelled visits.
  */
 export function listAgendaDays(caseload, { startsOn, endsOn, timeZone, ownerId }) {
-  const startTimestamp = getMidnightTimestamp(startsOn, timeZone);
-  const endTimestamp = getMidnightTimestamp(addDays(endsOn, 1), timeZone);
-  const isInRange = ({ dueTimestamp }) =>
-    startTimestamp <= dueTimestamp && dueTimestamp < endTimestamp;
+  const items = selectCalendarItems(caseload, { startsOn, endsOn, timeZone, ownerId }).flat();
   const daysByDate = new Map();
-  selectItems(caseload, ownerId, isInRange).forEach((item) => {
-    const date = toCalendarDate(item.dueTimestamp, timeZone);
-    const day = daysByDate.get(date) ?? { date, items: [], visitCount: 0 };
+  items.sort(compareDueTimes).forEach((item) => {
+    const day = daysByDate.get(item.date) ?? { date: item.date, items: [], visitCount: 0 };
     day.items.push(item);
     if (item.visit.status !== 'cancelled') day.visitCount += 1;
-    daysByDate.set(date, day);
+    daysByDate.set(item.date, day);
   });
   return Array.from(daysByDate.values());
 }

@@ -1,24 +1,36 @@
 const COLLAPSED_ITEM_COUNT = 2;
 
-function buildLateRows(status, items, isExpanded) {
-  if (items.length === 0) return [];
-  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
-  const isExpandable = items.length > COLLAPSED_ITEM_COUNT;
-  return [
-    { type: 'lateHeading', key: status, status, count: items.length, isExpandable, isExpanded },
-    ...shownItems.map((item) => ({ type: 'lateVisit', key: `late:${item.visit.id}`, item })),
-  ];
-}
-
-function buildDayRows(date, items) {
-  const visitRows = items.map((item, index) => ({
+function buildVisitRows(items, isPinned) {
+  return items.map((item, index) => ({
     type: 'visit',
-    key: item.visit.id,
+    key: isPinned ? `pinned:${item.visit.id}` : item.visit.id,
     item,
+    isPinned,
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  return [{ type: 'dayHeading', key: date, date }, ...visitRows];
+}
+
+/** Several collapsed visits get compact rows, which keeps the selected date on the screen. */
+function buildLateRows({ overdue, missed }, isExpanded) {
+  const items = overdue.concat(missed);
+  if (items.length === 0) return [];
+  const heading = {
+    type: 'lateHeading',
+    key: 'lateHeading',
+    counts: { missed: missed.length, overdue: overdue.length },
+    isExpandable: items.length > COLLAPSED_ITEM_COUNT,
+    isExpanded,
+  };
+  const isCompact = items.length > 1 && !(heading.isExpandable && isExpanded);
+  const visitRows = isCompact
+    ? buildVisitRows(items.slice(0, COLLAPSED_ITEM_COUNT), true)
+    : items.map((item) => ({ type: 'lateVisit', key: `late:${item.visit.id}`, item }));
+  return [heading, ...visitRows];
+}
+
+function buildDayRows(date, items) {
+  return [{ type: 'dayHeading', key: date, date }, ...buildVisitRows(items, false)];
 }
 
 const buildEmptyRow = (period) => ({ type: 'empty', key: 'empty', period });
@@ -33,14 +45,9 @@ function buildWeekRows(days, pinnedItems) {
   return [buildEmptyRow(days.length > 0 ? 'restOfWeek' : 'week')];
 }
 
-/**
- * Returns the Schedule's flat list: the pinned `lateItems`, then `date` or, in the 'week' `view`,
- * all `days`. Only the pinned section of `expandedStatus` shows every visit.
- */
-export function buildAgendaRows({ lateItems, days, view, date, expandedStatus }) {
-  const lateRows = ['overdue', 'missed'].flatMap((status) =>
-    buildLateRows(status, lateItems[status], status === expandedStatus),
-  );
+/** Returns the Schedule's flat list: the pinned `lateItems`, then `date` or the week's `days`. */
+export function buildAgendaRows({ lateItems, days, view, date, isLateExpanded }) {
+  const lateRows = buildLateRows(lateItems, isLateExpanded);
   if (view === 'week') {
     return lateRows.concat(buildWeekRows(days, new Set(lateRows.map(({ item }) => item))));
   }

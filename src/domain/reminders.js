@@ -1,5 +1,6 @@
 import { isUnderCare } from './agenda';
-import { addDays, isEarlier, toCalendarDate, toInstant } from './calendarDates';
+import { addDays, isEarlier, toCalendarDate, toInstant, toTimestamp } from './calendarDates';
+import { memoizeChunks } from './memoizeChunks';
 import { isVisitOpen } from './visits';
 
 const REMINDER_TIME = '07:00';
@@ -11,26 +12,37 @@ export function getReminderInstant(date, timeZone) {
   return toInstant(addDays(date, -1), REMINDER_TIME, timeZone);
 }
 
+const selectRemindedVisits = memoizeChunks((episodes, { userId, timeZone }) =>
+  episodes
+    .filter(isUnderCare)
+    .flatMap(({ visits }) => visits.filter(isVisitOpen))
+    .filter(({ reminder, ownerId }) => reminder && ownerId === userId)
+    .map(({ dueAt }) => ({
+      date: toCalendarDate(dueAt, timeZone),
+      dueTimestamp: toTimestamp(dueAt),
+    })),
+);
+
 /**
  * Returns the next reminders of `userId`, one per date and earliest first:
  * `[{ date, fireAt, visitCount, firstDueAt }]`.
  */
 export function planReminders(episodes, userId, { now, timeZone }) {
-  const daysByDate = new Map();
-
-  function addVisit(visit) {
-    if (!isVisitOpen(visit) || !visit.reminder || visit.ownerId !== userId) return;
-    const date = toCalendarDate(visit.dueAt, timeZone);
-    const day = daysByDate.get(date) ?? { date, visitCount: 0, firstDueAt: visit.dueAt };
-    day.visitCount += 1;
-    if (isEarlier(visit.dueAt, day.firstDueAt)) day.firstDueAt = visit.dueAt;
-    daysByDate.set(date, day);
-  }
-
-  episodes.filter(isUnderCare).forEach(({ visits }) => visits.forEach(addVisit));
-  return Array.from(daysByDate.keys())
+  const timestampsByDate = new Map();
+  selectRemindedVisits(episodes, { userId, timeZone })
+    .flat()
+    .forEach(({ date, dueTimestamp }) => {
+      if (timestampsByDate.has(date)) timestampsByDate.get(date).push(dueTimestamp);
+      else timestampsByDate.set(date, [dueTimestamp]);
+    });
+  return Array.from(timestampsByDate.keys())
     .sort()
-    .map((date) => ({ ...daysByDate.get(date), fireAt: getReminderInstant(date, timeZone) }))
+    .map((date) => ({
+      date,
+      fireAt: getReminderInstant(date, timeZone),
+      visitCount: timestampsByDate.get(date).length,
+      firstDueAt: new Date(Math.min(...timestampsByDate.get(date))).toISOString(),
+    }))
     .filter(({ fireAt }) => isEarlier(now, fireAt))
     .slice(0, MAX_REMINDER_COUNT);
 }

@@ -5,10 +5,7 @@ export const schedule = {
   newVisit: 'Visit',
   addVisit: 'Schedule a visit',
   visitCount: { one: '1 visit', other: '%{count} visits' },
-  lateHeadings: {
-    overdue: 'Overdue since yesterday (%{total})',
-    missed: 'Missed visits (%{total})',
-  },
+  lateCounts: { missed: '%{total} missed', overdue: '%{total} overdue' },
   showAll: 'Show all',
   showFewer: 'Show fewer',
   cancelled: 'Visit cancelled',

@@ -5,10 +5,7 @@ export const schedule = {
   newVisit: 'Kunjungan',
   addVisit: 'Jadwalkan kunjungan',
   visitCount: '%{count} kunjungan',
-  lateHeadings: {
-    overdue: 'Terlambat sejak kemarin (%{total})',
-    missed: 'Kunjungan terlewat (%{total})',
-  },
+  lateCounts: { missed: '%{total} terlewat', overdue: '%{total} terlambat' },
   showAll: 'Lihat semua',
   showFewer: 'Ringkas',
   cancelled: 'Kunjungan dibatalkan',

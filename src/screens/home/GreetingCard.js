@@ -10,11 +10,13 @@ import { t } from '../../i18n';
 import { formatDatePattern } from '../../i18n/format';
 import { useAuthStore } from '../../store/authStore';
 import { useClockStore } from '../../store/clockStore';
+import { useSyncStore } from '../../store/syncStore';
 import { SyncIndicator } from '../sync/SyncIndicator';
 
 function Counts({ summary }) {
   const { navigate } = useNavigation();
   const consultationCount = useOpenConsultationCount();
+  const hasDownloaded = useSyncStore((state) => state.hasDownloaded);
   const missedCount = summary.missed.length;
   const highRiskCount = summary.groups.highRisk.count;
   const stats = [
@@ -27,7 +29,7 @@ function Counts({ summary }) {
       label: t('clinical.options.status.missed'),
       value: missedCount,
       tone: missedCount > 0 ? 'amber' : undefined,
-      onPress: () => navigate('Schedule', { expandedStatus: 'missed' }),
+      onPress: () => navigate('Schedule', { isLateExpanded: true }),
     },
     {
       label: t('clinical.highRisk'),
@@ -41,7 +43,9 @@ function Counts({ summary }) {
       onPress: () => navigate('Consultations'),
     },
   ];
-  return <StatGrid stats={stats} />;
+  // Before the first download ends, a count of zero is unknown and shows as a dash.
+  const omitZero = (stat) => ({ ...stat, value: stat.value || null });
+  return <StatGrid stats={hasDownloaded ? stats : stats.map(omitZero)} />;
 }
 
 export function GreetingCard({ summary }) {

@@ -77,16 +77,14 @@ function LateRow({ item, onPress }) {
   );
 }
 
-function LateCard({ overdue, missed, actions }) {
+function LateCard({ items, actions }) {
   const { navigate } = useNavigation();
-  const items = overdue.concat(missed);
   if (items.length === 0) return null;
-  const expandedStatus = missed.length > 0 ? 'missed' : 'overdue';
   return (
     <SectionCard
       title={t('home.late.title')}
       totalCount={items.length}
-      onShowAll={() => navigate('Schedule', { expandedStatus })}
+      onShowAll={() => navigate('Schedule', { isLateExpanded: true })}
     >
       {items.slice(0, MAX_LATE_ROW_COUNT).map((item) => (
         <LateRow key={item.visit.id} item={item} onPress={actions.showActions} />
@@ -100,7 +98,7 @@ export function VisitCards({ summary }) {
   return (
     <>
       <TodayCard items={summary.todayItems} actions={actions} />
-      <LateCard overdue={summary.overdue} missed={summary.missed} actions={actions} />
+      <LateCard items={summary.overdue.concat(summary.missed)} actions={actions} />
       {actions.sheet}
     </>
   );

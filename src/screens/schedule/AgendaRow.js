@@ -9,7 +9,7 @@ import { Divider } from '../../components/Layout';
 import { EmptyState } from '../../components/States';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { t } from '../../i18n';
-import { formatShortDate } from '../../i18n/format';
+import { formatShortDate, joinParts } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { useSyncStore } from '../../store/syncStore';
 import { FirstDownloadState } from '../sync/FirstDownloadState';
@@ -17,17 +17,17 @@ import { SectionHeading } from './SectionHeading';
 import { VisitRow } from './VisitRow';
 import { formatDay } from './visitText';
 
-function LateHeading({ row: { status, count, isExpandable, isExpanded }, onExpand }) {
+function LateHeading({ row: { counts, isExpandable, isExpanded }, onExpand }) {
+  const parts = Object.entries(counts).map(
+    ([status, total]) => total > 0 && t(`schedule.lateCounts.${status}`, { total }),
+  );
   return (
-    <SectionHeading
-      title={t(`schedule.lateHeadings.${status}`, { total: count })}
-      style={!isExpandable && styles.heading}
-    >
+    <SectionHeading title={joinParts(...parts)} style={!isExpandable && styles.heading}>
       {isExpandable && (
         <Button
           variant="text"
           label={t(isExpanded ? 'schedule.showFewer' : 'schedule.showAll')}
-          onPress={() => onExpand(isExpanded ? undefined : status)}
+          onPress={() => onExpand(!isExpanded)}
         />
       )}
     </SectionHeading>
@@ -58,11 +58,15 @@ function DayHeading({ row: { date } }) {
 }
 
 /** A day's card is drawn row by row, so that the list can recycle the rows of a long day. */
-function DayVisit({ row: { item, isFirst, isLast }, onVisitPress }) {
+function GroupedVisit({ row: { item, isPinned, isFirst, isLast }, onVisitPress }) {
   return (
     <View style={[styles.cardRow, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <Divider />}
-      <VisitRow item={item} onPress={onVisitPress} />
+      <VisitRow
+        item={item}
+        caption={isPinned && formatShortDate(item.visit.dueAt)}
+        onPress={onVisitPress}
+      />
     </View>
   );
 }
@@ -88,7 +92,7 @@ const COMPONENTS_BY_ROW_TYPE = {
   lateHeading: LateHeading,
   lateVisit: LateVisit,
   dayHeading: DayHeading,
-  visit: DayVisit,
+  visit: GroupedVisit,
   empty: NoVisits,
 };
 

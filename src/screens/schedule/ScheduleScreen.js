@@ -25,18 +25,18 @@ function ViewSwitch({ view, onChange }) {
 
 /**
  * The route params are its state, so that Home and a reminder can set it: `date` (today without
- * one), `view` ('day' when only `date` is given) and `expandedStatus`.
+ * one), `view` ('day' when only `date` is given) and `isLateExpanded`.
  */
 export function ScheduleScreen({ navigation, route: { params } }) {
   const today = useClockStore((clock) => clock.today);
-  const { date = today, view = params?.date ? 'day' : 'week', expandedStatus } = params ?? {};
+  const { date = today, view = params?.date ? 'day' : 'week', isLateExpanded } = params ?? {};
   const days = useAgendaDays(getWeekRange(date));
   const lateItems = useLateItems();
   const { showActions, sheet } = useVisitActions();
   const listRef = useRef(null);
   const rows = useMemo(
-    () => buildAgendaRows({ lateItems, days, view, date, expandedStatus }),
-    [lateItems, days, view, date, expandedStatus],
+    () => buildAgendaRows({ lateItems, days, view, date, isLateExpanded }),
+    [lateItems, days, view, date, isLateExpanded],
   );
 
   useEffect(() => {
@@ -45,10 +45,14 @@ export function ScheduleScreen({ navigation, route: { params } }) {
 
   function selectDate(nextDate, nextView) {
     // Without a `date` param the screen moves on at midnight.
-    navigation.setParams({ date: nextDate === today ? undefined : nextDate, view: nextView });
+    navigation.setParams({
+      date: nextDate === today ? undefined : nextDate,
+      view: nextView,
+      isLateExpanded: false,
+    });
   }
 
-  const handleExpand = (status) => navigation.setParams({ expandedStatus: status });
+  const handleExpand = (isExpanded) => navigation.setParams({ isLateExpanded: isExpanded });
   const handleAdd = () =>
     navigation.navigate('VisitForm', { date: view === 'day' || date > today ? date : undefined });
 

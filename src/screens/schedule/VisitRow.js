@@ -51,7 +51,7 @@ export function VisitRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   time: { fontVariant: ['tabular-nums'] },
-  content: { flex: 1 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  content: { flex: 1, columnGap: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
   chips: { maxWidth: '100%' },
 });
