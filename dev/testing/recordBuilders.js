@@ -1,5 +1,6 @@
 // Records as the store holds them. The defaults are a woman of 27 without a risk factor, who is
 // at 31w5d on the default clock.
+import { assessEpisode } from '../../src/domain/assessPregnancy';
 import { toCalendarDate } from '../../src/domain/calendarDates';
 
 function formatId(number) {
@@ -158,4 +159,10 @@ export function buildEpisode({ patient, pregnancy, ...records } = {}) {
     ctgConclusions: [],
     ...records,
   };
+}
+
+/** Returns the caseload entry of `buildEpisode(content)` on the default clock. */
+export function buildEntry(content) {
+  const episode = buildEpisode(content);
+  return { episode, assessment: assessEpisode(episode, buildClock()) };
 }
