@@ -111,6 +111,8 @@ test('schedule: an urgent day in a shared facility', async ({
   await captureScreen('home-urgent');
   await page.getByRole('button', { name: `5 ${t('common.today')}` }).click();
   await captureScreen('schedule-day');
+  await pressButton(page, t('schedule.showAll'));
+  await captureScreen('schedule-all-missed');
 });
 
 test('schedule: the visit form', async ({ page, context, midwife, captureScreen }) => {
@@ -133,6 +135,8 @@ test('schedule: the visit form', async ({ page, context, midwife, captureScreen 
   await pressButton(page, t('schedule.form.save'));
   await findText(page, t('common.pending')).waitFor();
   await captureScreen('schedule-pending-denied');
+  await openTab(page, 'Profile');
+  await captureScreen('schedule-settings-denied');
 });
 
 test('schedule: Patient Detail', async ({ page, midwife, captureScreen }) => {

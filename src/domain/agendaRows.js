@@ -35,10 +35,10 @@ function buildDayRows(date, items) {
 
 const buildEmptyRow = (period) => ({ type: 'empty', key: 'empty', period });
 
-/** A visit in `pinnedItems` is not repeated under its date. */
-function buildWeekRows(days, pinnedItems) {
+/** A visit in `pinnedVisitIds` is not repeated under its date. */
+function buildWeekRows(days, pinnedVisitIds) {
   const rows = days.flatMap(({ date, items }) => {
-    const otherItems = items.filter((item) => !pinnedItems.has(item));
+    const otherItems = items.filter((item) => !pinnedVisitIds.has(item.visit.id));
     return otherItems.length > 0 ? buildDayRows(date, otherItems) : [];
   });
   if (rows.length > 0) return rows;
@@ -49,7 +49,9 @@ function buildWeekRows(days, pinnedItems) {
 export function buildAgendaRows({ lateItems, days, view, date, isLateExpanded }) {
   const lateRows = buildLateRows(lateItems, isLateExpanded);
   if (view === 'week') {
-    return lateRows.concat(buildWeekRows(days, new Set(lateRows.map(({ item }) => item))));
+    return lateRows.concat(
+      buildWeekRows(days, new Set(lateRows.map(({ item }) => item?.visit.id))),
+    );
   }
   const items = days.find((day) => day.date === date)?.items ?? [];
   return lateRows.concat(buildDayRows(date, items), items.length > 0 ? [] : buildEmptyRow('day'));

@@ -3,7 +3,9 @@ import * as Notifications from 'expo-notifications';
 import { notifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),

@@ -52,7 +52,7 @@ test("Home's missed count opens the missed visits on Schedule", async () => {
   await planVisit(getInstantHoursAgo(72));
   await renderApp();
 
-  await pressButton(/^1 ?Missed$/);
+  await pressButton('Missed');
 
   expect(screen.getByRole('heading', { name: '1 missed' })).toBeOnTheScreen();
 });

@@ -57,6 +57,7 @@ export const schedule = {
   reminders: {
     title: 'Visit reminders',
     timing: 'At 07:00 the day before',
+    awaitingPermission: 'Waiting for permission',
     offTitle: 'Reminders are off.',
     denied: 'This phone does not allow notifications from Purnama.',
     failed: 'The phone could not schedule them.',

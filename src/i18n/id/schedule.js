@@ -57,6 +57,7 @@ export const schedule = {
   reminders: {
     title: 'Pengingat kunjungan',
     timing: 'Pukul 07.00 sehari sebelumnya',
+    awaitingPermission: 'Menunggu izin notifikasi',
     offTitle: 'Pengingat tidak aktif.',
     denied: 'HP ini tidak mengizinkan notifikasi dari Purnama.',
     failed: 'HP gagal memasang pengingat.',

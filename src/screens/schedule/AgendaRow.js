@@ -60,7 +60,13 @@ function DayHeading({ row: { date } }) {
 /** A day's card is drawn row by row, so that the list can recycle the rows of a long day. */
 function GroupedVisit({ row: { item, isPinned, isFirst, isLast }, onVisitPress }) {
   return (
-    <View style={[styles.cardRow, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View
+      style={[
+        styles.cardRow,
+        isFirst ? styles.firstRow : styles.laterRow,
+        isLast && styles.lastRow,
+      ]}
+    >
       {!isFirst && <Divider />}
       <VisitRow
         item={item}
@@ -111,6 +117,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
+  // The overlap hides the seam between rows of fractional height.
+  laterRow: { marginTop: -1 },
   lastRow: {
     marginBottom: SPACING.sm,
     paddingBottom: SPACING.xs,

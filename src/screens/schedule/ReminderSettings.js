@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { Column } from '../../components/Layout';
 import { SwitchRow } from '../../components/SwitchRow';
+import { SPACING } from '../../constants/theme';
 import { t } from '../../i18n';
 import { showSnackbar } from '../../store/feedbackStore';
 import { setRemindersEnabled, useRemindersStore } from '../../store/remindersStore';
@@ -10,17 +13,23 @@ function handleChange(isEnabled) {
 }
 
 export function ReminderSettings() {
-  const isEnabled = useRemindersStore((state) => state.isEnabled);
+  const { isEnabled, permission } = useRemindersStore();
   return (
     <Column gap="xs">
       <SwitchRow
         icon="notifications"
         title={t('schedule.reminders.title')}
-        subtitle={t('schedule.reminders.timing')}
+        subtitle={t(
+          `schedule.reminders.${permission === 'denied' ? 'awaitingPermission' : 'timing'}`,
+        )}
         value={isEnabled}
         onChange={handleChange}
       />
-      <ReminderBanner />
+      <ReminderBanner style={styles.banner} />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: SPACING.md },
+});
