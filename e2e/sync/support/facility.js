@@ -2,6 +2,9 @@ import { setUpPhones } from '../../../dev/testing/TestPhone';
 import { createTestAccount, startTestServer } from '../../../dev/testing/testServer';
 import { createPublicClient } from '../../../src/api';
 
+/** A test may start the server twice, which takes over a minute on a busy machine. */
+const TEST_TIMEOUT_MS = 300_000;
+
 /** Returns the sign-in responses of `count` midwives of one new facility. */
 export async function createColleagues(apiUrl, count) {
   const first = await createTestAccount(apiUrl);
@@ -12,6 +15,7 @@ export async function createColleagues(apiUrl, count) {
 
 /** Runs a server for the test file. `startPhones` signs colleagues of a new facility in. */
 export function setUpServer() {
+  jest.setTimeout(TEST_TIMEOUT_MS);
   const server = {};
   const startPhone = setUpPhones();
   beforeAll(async () => Object.assign(server, await startTestServer()));
