@@ -1,5 +1,6 @@
 export const progress = {
   title: 'Progress',
+  overview: 'Overview',
   periods: { pregnancy: 'Pregnancy', postnatal: 'Postnatal' },
   link: {
     title: 'Pregnancy progress',

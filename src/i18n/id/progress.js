@@ -1,5 +1,6 @@
 export const progress = {
   title: 'Perkembangan',
+  overview: 'Ringkasan',
   periods: { pregnancy: 'Kehamilan', postnatal: 'Masa nifas' },
   link: {
     title: 'Perkembangan kehamilan',

@@ -5,15 +5,9 @@ import { Card } from '../../components/Card';
 import { Chip, SyncChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { t } from '../../i18n';
-import { formatGestationalAge } from '../../i18n/format';
+import { StageChip } from '../patients/StageChip';
 import { CourseBanners } from './CourseBanners';
 import { Timeline } from './Timeline';
-
-function formatStage({ status, gaDays, postnatalDay }) {
-  if (status === 'closed') return t('clinical.statuses.closed');
-  if (status === 'postnatal') return t('clinical.postnatalDay', { day: postnatalDay });
-  return formatGestationalAge(gaDays);
-}
 
 function UndatedBanner({ pregnancyId }) {
   const navigation = useNavigation();
@@ -30,11 +24,12 @@ export function OverviewCard({ episode, assessment, progress }) {
   const chips = (
     <Row isWrapping>
       {isOpen && assessment.isHighRisk && <Chip tone="red" label={t('clinical.highRisk')} />}
+      {!isOpen && <StageChip pregnancy={episode.pregnancy} assessment={assessment} />}
       <SyncChip record={episode} />
     </Row>
   );
   return (
-    <Card title={formatStage(assessment)} trailing={chips}>
+    <Card title={t('progress.overview')} trailing={chips}>
       {progress.timeline ? (
         <Timeline progress={progress} pregnancy={episode.pregnancy} />
       ) : (

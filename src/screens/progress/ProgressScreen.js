@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { IconButton } from '../../components/Button';
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAssessment } from '../../hooks/useAssessment';
-import { useEpisode } from '../../hooks/useEpisodes';
 import { t } from '../../i18n';
+import { useClockStore } from '../../store/clockStore';
 import { syncNow } from '../../store/syncStore';
+import { formatSubtitle } from '../sessions/sessionText';
+import { withRecords } from '../sessions/withRecords';
 import { BirthCard } from './BirthCard';
 import { CareCard } from './CareCard';
 import { ContactsCard } from './ContactsCard';
@@ -20,18 +21,23 @@ import { useProgress } from './useProgress';
 
 const PERIODS = ['postnatal', 'pregnancy'];
 
-function EpisodeProgress({ episode, onOpenSession }) {
+function EpisodeProgress({ episode, navigation }) {
   const assessment = useAssessment(episode);
   const progress = useProgress(episode);
+  const now = useClockStore((clock) => clock.now);
   const sharing = useDocumentSharing();
   const [period, setPeriod] = useState(PERIODS[0]);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const postnatal = period === 'postnatal' ? progress.postnatal : null;
 
+  function handleOpenSession(sessionId) {
+    navigation.navigate('SessionDetail', { pregnancyId: episode.pregnancy.id, sessionId });
+  }
+
   return (
     <Screen
       title={t('progress.title')}
-      subtitle={episode.patient.name}
+      subtitle={episode.pregnancy.closedOn ? episode.patient.name : formatSubtitle(episode, now)}
       headerTrailing={
         <IconButton
           icon="share"
@@ -52,7 +58,7 @@ function EpisodeProgress({ episode, onOpenSession }) {
       {postnatal ? (
         <>
           <BirthCard end={postnatal.end} gaDays={assessment.gaDays} />
-          <KfCard kfItems={postnatal.kfItems} onOpenSession={onOpenSession} />
+          <KfCard kfItems={postnatal.kfItems} onOpenSession={handleOpenSession} />
         </>
       ) : (
         <>
@@ -61,7 +67,7 @@ function EpisodeProgress({ episode, onOpenSession }) {
         </>
       )}
       {(postnatal ?? progress).trends.map((trend) => (
-        <TrendCard key={trend.code} trend={trend} onOpenSession={onOpenSession} />
+        <TrendCard key={trend.code} trend={trend} onOpenSession={handleOpenSession} />
       ))}
       {isShareSheetOpen && (
         <ShareRecordSheet
@@ -74,16 +80,4 @@ function EpisodeProgress({ episode, onOpenSession }) {
   );
 }
 
-export function ProgressScreen({ navigation, route }) {
-  const { pregnancyId } = route.params;
-  const episode = useEpisode(pregnancyId);
-  if (!episode) return <MissingRecordScreen />;
-  return (
-    <EpisodeProgress
-      episode={episode}
-      onOpenSession={(sessionId) =>
-        navigation.navigate('SessionDetail', { pregnancyId, sessionId })
-      }
-    />
-  );
-}
+export const ProgressScreen = withRecords(EpisodeProgress);

@@ -1,0 +1,30 @@
+import {
+  buildClock,
+  buildEpisode,
+  buildManualRisk,
+  buildSession,
+} from '../../dev/testing/recordBuilders';
+import { assessEpisode } from '../domain/assessPregnancy';
+import { setLanguage } from './index';
+import { formatReferralReason } from './referralText';
+
+function getReason(fields, factorCodes = []) {
+  setLanguage('en');
+  const manualRisks = factorCodes.map((code) => buildManualRisk({ code }));
+  const episode = buildEpisode({ sessions: [buildSession({ fields })], manualRisks });
+  return formatReferralReason(assessEpisode(episode, buildClock()));
+}
+
+test('the reason lists the alerts, then the red factors that they do not cover', () => {
+  expect(getReason({ bpSys: 170, bpDia: 110 }, ['diabetes'])).toBe(
+    'Severe hypertension: BP 170/110 mmHg\nDiabetes',
+  );
+});
+
+test('the reason omits a sensitive factor', () => {
+  expect(getReason({ bpSys: 150, bpDia: 95 }, ['hiv'])).toBe('Hypertension: BP 150/95 mmHg');
+});
+
+test('the reason omits an amber factor', () => {
+  expect(getReason({ hbGdl: 10 })).toBe('');
+});

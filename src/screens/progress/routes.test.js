@@ -1,0 +1,67 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCreate,
+  buildRegistration,
+  buildSessionCreate,
+  getInstantHoursAgo,
+} from '../../../dev/testing/recordChanges';
+import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
+import { signInOffline } from '../../../dev/testing/testSignIn';
+import { saveChanges } from '../../store/recordsStore';
+import { ProgressScreen } from './ProgressScreen';
+import { ReferralDetailScreen } from '../referrals/ReferralDetailScreen';
+
+async function renderWithReferral(component) {
+  const documents = { sharePdf: jest.fn(), removeFiles: jest.fn() };
+  await signInOffline({ platform: { documents } });
+  const [patient, pregnancy] = buildRegistration();
+  const pregnancyId = pregnancy.id;
+  const session = buildSessionCreate(pregnancyId, { bpSys: 150, bpDia: 95, hivResult: 'reactive' });
+  const referral = buildCreate('referral', {
+    pregnancyId,
+    referredAt: getInstantHoursAgo(1),
+    destination: 'RSUD Cibinong',
+    reason: 'Hipertensi',
+  });
+  await saveChanges([patient, pregnancy, session, referral]);
+  await renderScreen(component, { params: { pregnancyId, referralId: referral.id } });
+  return documents;
+}
+
+test('a chart gives a screen reader its values and verdicts', async () => {
+  await renderWithReferral(ProgressScreen);
+
+  expect(screen.getByLabelText(/^Blood pressure chart.*150\/95 mmHg · high/)).toBeOnTheScreen();
+});
+
+test('a failure to make the letter shows a message', async () => {
+  const documents = await renderWithReferral(ReferralDetailScreen);
+  documents.sharePdf.mockRejectedValue(new Error('disk full'));
+
+  await pressButton('Share referral letter');
+
+  expect(screen.getByText(/The PDF could not be made/)).toBeOnTheScreen();
+});
+
+test('including confidential data applies to one letter only', async () => {
+  const documents = await renderWithReferral(ReferralDetailScreen);
+  await act(async () => fireEvent.press(screen.getByRole('switch')));
+
+  await pressButton('Share referral letter');
+  await pressButton('Share referral letter');
+
+  expect(documents.sharePdf.mock.calls.map(([{ html }]) => html.includes('HIV'))).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('leaving the screen removes the shared PDF', async () => {
+  const documents = await renderWithReferral(ReferralDetailScreen);
+  await pressButton('Share referral letter');
+
+  await screen.unmountAsync();
+
+  expect(documents.removeFiles).toHaveBeenCalledTimes(1);
+});
