@@ -68,7 +68,7 @@ test('progress: a one-page letter made offline shows markup in a name literally'
   });
   await page.context().setOffline(true);
   await openProgress(page);
-  await pressButton(page, 'Record referral');
+  await pressButton(page, t('patients.actions.refer'));
   await saveReferral(page, 'RSUD Cibinong');
 
   const letter = await shareLetter(page);
@@ -120,7 +120,7 @@ test("referral: another patient's destination is one press away", async ({ page,
   await seedEpisode(midwife, { patient: { name: 'Maria Kolo' }, referrals: [buildOpenReferral()] });
   await openSeededPatient(page, midwife, { sessions: [buildSevereSession()] });
   await openProgress(page);
-  await pressButton(page, 'Record referral');
+  await pressButton(page, t('patients.actions.refer'));
 
   await page.getByRole('radio', { name: 'RSUD Cibinong' }).click();
   await pressButton(page, 'Save referral');

@@ -48,7 +48,7 @@ test('a new referral and its letter', async ({ page, midwife, language, captureS
   await openSeededPatient(page, midwife, { ...content, referrals });
   await page.context().setOffline(true);
   await openProgress(page);
-  await pressButton(page, t('progress.referral.record'));
+  await pressButton(page, t('patients.actions.refer'));
   await captureScreen('referral-form');
   await pressButton(page, t('progress.referral.save'));
   await captureScreen('referral-form-invalid');

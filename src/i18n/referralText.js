@@ -1,4 +1,6 @@
+import { getPregnancyPrompt } from '../domain/pregnancyStatus';
 import { formatAlert, formatRiskTrigger, getRiskName } from './clinicalText';
+import { t } from './index';
 
 /** "Anemia: Hb 10,2 g/dL", unmasked. */
 export function formatRisk(risk) {
@@ -9,13 +11,16 @@ export function formatRisk(risk) {
   return trigger ? `${name}: ${trigger}` : name;
 }
 
-/** Returns one line for each alert, and for each non-sensitive red factor that no alert covers. */
-export function formatReferralReason({ alerts, risks }) {
+/** Returns one line for each alert, each other non-sensitive red factor, and being past the EDD. */
+export function formatReferralReason(assessment) {
+  const { alerts, risks, status } = assessment;
+  const eddPrompt = status === 'pregnant' && getPregnancyPrompt(assessment);
+  const eddLines = eddPrompt ? [t('progress.referral.pastEdd', { count: eddPrompt.dayCount })] : [];
   const isCoveredByAlert = ({ code, trigger }) =>
     code === 'severe_preeclampsia_or_eclampsia' ||
     alerts.some(({ field }) => field === trigger?.field);
   const redRisks = risks.filter(
     (risk) => risk.severity === 'red' && !risk.isSensitive && !isCoveredByAlert(risk),
   );
-  return [...alerts.map(formatAlert), ...redRisks.map(formatRisk)].join('\n');
+  return [...alerts.map(formatAlert), ...redRisks.map(formatRisk), ...eddLines].join('\n');
 }

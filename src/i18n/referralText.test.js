@@ -8,10 +8,10 @@ import { assessEpisode } from '../domain/assessPregnancy';
 import { setLanguage } from './index';
 import { formatReferralReason } from './referralText';
 
-function getReason(fields, factorCodes = []) {
+function getReason(fields, factorCodes = [], pregnancy = {}) {
   setLanguage('en');
   const manualRisks = factorCodes.map((code) => buildManualRisk({ code }));
-  const episode = buildEpisode({ sessions: [buildSession({ fields })], manualRisks });
+  const episode = buildEpisode({ pregnancy, sessions: [buildSession({ fields })], manualRisks });
   return formatReferralReason(assessEpisode(episode, buildClock()));
 }
 
@@ -27,4 +27,8 @@ test('the reason omits a sensitive factor', () => {
 
 test('the reason omits an amber factor', () => {
   expect(getReason({ hbGdl: 10 })).toBe('');
+});
+
+test('the reason states the days past the EDD', () => {
+  expect(getReason({}, [], { eddOverride: '2027-01-01' })).toBe('8 days past the EDD');
 });

@@ -138,6 +138,7 @@ export const progress = {
     edit: 'Edit referral',
     save: 'Save referral',
     saved: 'Referral saved',
+    pastEdd: { one: '1 day past the EDD', other: '%{count} days past the EDD' },
     destinationPlaceholder: 'Hospital or puskesmas',
     recentDestinations: 'Earlier destinations',
     treatmentHint: 'Drugs and fluids, with dose and time',

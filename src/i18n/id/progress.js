@@ -138,6 +138,7 @@ export const progress = {
     edit: 'Ubah rujukan',
     save: 'Simpan rujukan',
     saved: 'Rujukan tersimpan',
+    pastEdd: 'Lewat %{count} hari dari HPL',
     destinationPlaceholder: 'Rumah sakit atau puskesmas',
     recentDestinations: 'Tujuan sebelumnya',
     treatmentHint: 'Obat dan cairan, beserta dosis dan jamnya',

@@ -1,26 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Banner } from '../../components/Banner';
 import { Column } from '../../components/Layout';
-import { getPregnancyPrompt } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
-import { formatAlert, formatPrompt } from '../../i18n/clinicalText';
 import { formatShortDate } from '../../i18n/format';
 import { formatTrendFinding } from '../../i18n/progressText';
 import { getVerdictTone } from '../../services/charts/trendPlot';
-
-function AlertBanner({ pregnancyId, alerts }) {
-  const navigation = useNavigation();
-  const message = alerts.map(formatAlert).join('; ');
-  if (alerts.every(({ isActedOn }) => isActedOn)) return <Banner tone="red" message={message} />;
-  const action = {
-    label: t('progress.referral.record'),
-    onPress: () => navigation.navigate('ReferralForm', { pregnancyId }),
-  };
-  return (
-    <Banner tone="red" title={`${t('clinical.referNow')}.`} message={message} actions={[action]} />
-  );
-}
+import { AlertBanner, PromptBanner } from '../patients/detail/PatientBanners';
 
 function TrendBanner({ trends, hasAlerts }) {
   const abnormalTrends = trends.filter(({ latest }) => latest?.severity);
@@ -55,12 +39,11 @@ function listDueNames({ contacts, careItems, postnatal }) {
 /** The conclusion of the whole screen: alerts, the latest verdicts and the care that is due. */
 export function CourseBanners({ pregnancyId, assessment, progress }) {
   const hasAlerts = assessment.alerts.length > 0;
-  const prompt = getPregnancyPrompt(assessment);
   const dueNames = listDueNames(progress);
   return (
     <Column gap="xs">
-      {hasAlerts && <AlertBanner pregnancyId={pregnancyId} alerts={assessment.alerts} />}
-      {prompt && <Banner tone="amber" icon="schedule" message={formatPrompt(prompt)} />}
+      <AlertBanner pregnancyId={pregnancyId} alerts={assessment.alerts} />
+      <PromptBanner pregnancyId={pregnancyId} assessment={assessment} />
       <TrendBanner trends={(progress.postnatal ?? progress).trends} hasAlerts={hasAlerts} />
       {dueNames.length > 0 && (
         <Banner icon="checklist" title={t('progress.course.due')} message={dueNames.join(', ')} />
