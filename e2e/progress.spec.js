@@ -1,5 +1,4 @@
 import { t } from '../src/i18n';
-import { getFieldLabel } from '../src/i18n/clinicalText';
 import { findText, pickDateTime, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
@@ -39,7 +38,7 @@ test('progress: three sessions recorded offline give their points and verdicts',
   ];
   for (const [dayOffset, values] of sessions) {
     await openNewSession(page, 'ANC');
-    await pickDateTime(page, getFieldLabel('date'), getRelativeInstant(dayOffset));
+    await pickDateTime(page, t('sessions.date'), getRelativeInstant(dayOffset));
     await saveSession(page, values);
   }
 

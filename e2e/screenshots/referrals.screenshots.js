@@ -61,7 +61,7 @@ test('a new referral and its letter', async ({ page, midwife, language, captureS
   await pressButton(page, t('documents.letter.share'));
   await captureScreen('referral-share-failed');
   await pressButton(page, t('common.back'));
-  await page.getByRole('heading', { name: t('progress.overview') }).waitFor();
+  await page.getByRole('button', { name: t('documents.record.share') }).waitFor();
   await pressButton(page, t('common.back'));
   await captureScreen('referral-cards');
 });

@@ -21,7 +21,7 @@ export async function openSeededPatient(page, midwife, content) {
 export async function openProgress(page) {
   const name = new RegExp(`${t('progress.link.title')}|${t('progress.link.postnatalTitle')}`);
   await page.getByRole('button', { name }).click();
-  await page.getByRole('heading', { name: t('progress.overview') }).waitFor();
+  await page.getByRole('button', { name: t('documents.record.share') }).waitFor();
 }
 
 export async function saveReferral(page, destination) {

@@ -6,7 +6,7 @@ import {
   matchLabourValue,
   matchPresentation,
 } from './labourFindings';
-import { findLatestMeasurement } from './measurements';
+import { findLatestAuscultation, findLatestMeasurement } from './measurements';
 import { getRiskFactor } from './riskCatalogue';
 import { createFact, matchConditions } from './riskFacts';
 
@@ -79,11 +79,8 @@ function matchDangerSigns({ readings, end, pncReadings }) {
 
 function matchFhrNotHeard({ readings, end }) {
   if (end) return [];
-  const auscultations = readings.filter(
-    ({ values }) => values.fhrBpm != null || values.isFhrNotHeard,
-  );
-  const measurement = findLatestMeasurement(auscultations.slice(-1), 'isFhrNotHeard');
-  return measurement?.value ? [measurement] : [];
+  const measurement = findLatestAuscultation(readings);
+  return measurement?.field === 'isFhrNotHeard' ? [measurement] : [];
 }
 
 function matchPathologicalCtg({ ctgConclusions, end }) {

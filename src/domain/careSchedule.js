@@ -9,7 +9,6 @@ import { findKfRecords } from './visitPlans';
 
 /** K6: the contacts of each trimester. */
 const REQUIRED_CONTACT_COUNTS = [1, 2, 3];
-const CHECK_TRIMESTERS = [1, 3];
 const STATUSES_BY_PRIORITY = ['due', 'upcoming', 'missed', 'done'];
 const TETANUS_STATUSES = { T2: 'ongoing', T3: 'ongoing', T4: 'ongoing', T5: 'done' };
 export const IRON_TABLET_COUNTS = { minimum: 90, target: 180 };
@@ -53,17 +52,18 @@ export function summarizeContacts(episode, context) {
   };
 }
 
-/** Care that is due in trimesters 1 and 3, or once in an undated pregnancy. */
+/**
+ * Care that is due in trimesters 1 and 3, or once in an undated pregnancy. A missed first check is
+ * due in trimester 2.
+ */
 function assessTrimesterChecks(matchingContacts, context) {
-  const checks = (context.gaDays === null ? [null] : CHECK_TRIMESTERS).map((trimester) => {
+  const [undated, first, second, third] = [null, 1, 2, 3].map((trimester) => {
     const date = matchingContacts.find((contact) => contact.trimester === trimester)?.date ?? null;
     return { trimester, date, status: date ? 'done' : getPendingStatus(context, trimester) };
   });
-  // A woman who first comes in trimester 2 is owed the first check at once.
-  const status =
-    matchingContacts.length === 0
-      ? getPendingStatus(context)
-      : STATUSES_BY_PRIORITY.find((name) => checks.some((check) => check.status === name));
+  const isLate = first.status === 'missed' && ['due', 'done'].includes(second.status);
+  const checks = context.gaDays === null ? [undated] : [isLate ? second : first, third];
+  const status = STATUSES_BY_PRIORITY.find((name) => checks.some((check) => check.status === name));
   return { status, checks };
 }
 

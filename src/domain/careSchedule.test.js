@@ -58,6 +58,7 @@ test.each([
   ['doctor', { 60: { isSeenByDoctor: true }, 200: { isSeenByDoctor: true } }, 'done'],
   ['hb', { 60: { hbGdl: 12 }, 150: { hbGdl: 12 } }, 'due'],
   ['hb', { 60: { hbGdl: 12 }, 200: { hbGdl: 12 } }, 'done'],
+  ['hb', { 120: { hbGdl: 12 }, 200: { hbGdl: 12 } }, 'done'],
   ['tetanus', {}, 'due'],
   ['tetanus', { 60: { ttStatus: 'T1' } }, 'due'],
   ['tetanus', { 60: { ttStatus: 'T1' }, 100: { ttStatus: 'T2' } }, 'ongoing'],

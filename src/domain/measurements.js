@@ -48,6 +48,17 @@ export function findLatestMeasurement(readings, field) {
   return null;
 }
 
+/** Returns the last auscultation as a measurement of `fhrBpm` or `isFhrNotHeard`, or null. */
+export function findLatestAuscultation(readings) {
+  const latest = readings
+    .filter(({ values }) => values.fhrBpm != null || values.isFhrNotHeard)
+    .slice(-1);
+  return findLatestMeasurement(
+    latest,
+    latest[0]?.values.isFhrNotHeard ? 'isFhrNotHeard' : 'fhrBpm',
+  );
+}
+
 /**
  * Returns the latest measurement of `field` up to the instant `before`, or null.
  * `excludedId` is the id of the session or observation that the form edits.

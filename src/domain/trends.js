@@ -6,7 +6,7 @@
 // - `band` is `[{ day, low, high }]` or null. `notes` are codes that qualify the reference.
 import { countDays, isEarlier, toCalendarDate } from './calendarDates';
 import { getPregnancyStartDate, getTrimester, SEROTINUS_GA_DAYS } from './gestation';
-import { getBmi } from './measurements';
+import { findLatestAuscultation, getBmi } from './measurements';
 import {
   compareWithBand,
   FUNDAL_BAND_GA_DAYS,
@@ -56,11 +56,9 @@ function computeThresholdTrend(code, source) {
 /** An FHR that was not heard has no point, but it replaces the verdict of the last heard one. */
 function computeFhrTrend(source) {
   const trend = computeThresholdTrend('fhrBpm', source);
-  const reading = source.readings
-    .filter(({ values }) => values.fhrBpm != null || values.isFhrNotHeard)
-    .pop();
-  if (!reading?.values.isFhrNotHeard) return trend;
-  const date = toCalendarDate(reading.measuredAt, source.timeZone);
+  const auscultation = findLatestAuscultation(source.readings);
+  if (auscultation?.field !== 'isFhrNotHeard') return trend;
+  const date = toCalendarDate(auscultation.measuredAt, source.timeZone);
   const severity = source.alerts.some(({ code }) => code === 'fhr_not_heard') ? 'red' : null;
   return { ...trend, latest: { date, values: [], verdict: 'not_heard', severity } };
 }

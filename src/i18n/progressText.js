@@ -77,7 +77,8 @@ function formatCheck({ trimester, date, status }) {
 }
 
 function formatTrimesterChecks({ checks }) {
-  return joinParts(...checks.filter(({ status }) => status !== 'not_reached').map(formatCheck));
+  const reachedChecks = checks.filter(({ status }) => status !== 'not_reached');
+  return joinParts(...reachedChecks.map(formatCheck));
 }
 
 const CARE_DETAIL_FORMATTERS = {

@@ -1,10 +1,11 @@
 import { getPregnancyPrompt } from '../domain/pregnancyStatus';
-import { formatAlert, formatRiskTrigger, getRiskName } from './clinicalText';
+import { formatAlert, formatRiskChip, formatRiskTrigger, getRiskName } from './clinicalText';
 import { t } from './index';
 
 /** "Anemia: Hb 10,2 g/dL", unmasked. */
 export function formatRisk(risk) {
   const name = getRiskName(risk.code);
+  if (risk.code === 'proteinuria') return formatRiskChip(risk);
   const trigger = risk.trigger?.value === true ? '' : formatRiskTrigger(risk);
   // "Usia 38 tahun" already names its factor.
   if (trigger.startsWith(name)) return trigger;

@@ -22,7 +22,7 @@ export function Legend({ items, axisTitle }) {
     <View style={styles.legend}>
       {items.map(({ label, color, isHollow, isDashed }) => (
         <Row key={label} gap="xs">
-          <Marker color={color} isHollow={isHollow} isDashed={isDashed} />
+          {color && <Marker color={color} isHollow={isHollow} isDashed={isDashed} />}
           <AppText variant="caption">{label}</AppText>
         </Row>
       ))}

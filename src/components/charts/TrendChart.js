@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { RADII, TONES } from '../../constants/theme';
 import { listTouchTargets } from '../../domain/chartGeometry';
 import { t } from '../../i18n';
+import { formatShortDate } from '../../i18n/format';
 import {
   formatEntryTime,
   formatTrendEntry,
@@ -41,6 +42,7 @@ function PointTarget({ trend, target: { left, width, items: entries }, onPress }
 export function TrendChart({ trend, onOpenSession }) {
   const [offeredEntries, setOfferedEntries] = useState(null);
   const { plot, legend } = createTrendPlot(trend);
+  const latestDate = t('progress.trends.latestDate', { date: formatShortDate(trend.latest.date) });
 
   function handlePress(entries) {
     setOfferedEntries(entries.length > 1 ? [...entries].reverse() : null);
@@ -65,7 +67,10 @@ export function TrendChart({ trend, onOpenSession }) {
         layOut={(width) => layOutPlot(plot, width)}
         renderOverlay={renderTargets}
       />
-      <Legend items={legend} axisTitle={t(`progress.trends.axes.${trend.axis}`)} />
+      <Legend
+        items={legend.length > 0 ? legend : [{ label: latestDate }]}
+        axisTitle={t(`progress.trends.axes.${trend.axis}`)}
+      />
       {offeredEntries && (
         <BottomSheet title={getTrendTitle(trend)} onClose={() => setOfferedEntries(null)}>
           {offeredEntries.map((entry) => (

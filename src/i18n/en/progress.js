@@ -25,7 +25,7 @@ export const progress = {
     undated: 'Without an LMP or an ultrasound EDD, the charts go by date and have no growth bands.',
     addDates: 'Add LMP or EDD',
   },
-  course: {
+  summary: {
     normal: 'Latest values in range.',
     measuredOn: 'Measured %{date}.',
     attention: 'Needs attention:',
@@ -125,6 +125,7 @@ export const progress = {
       no_baseline: 'The gain and its band need her pre-pregnancy weight',
       no_height: 'The IOM band needs her height',
     },
+    latestDate: 'Latest %{date}',
     empty: 'No value yet. The chart starts with the first session that has one.',
     summary: '%{title} chart. %{entries}.',
     openSession: '%{title}: open the session of %{time}',
@@ -139,7 +140,7 @@ export const progress = {
     save: 'Save referral',
     saved: 'Referral saved',
     pastEdd: { one: '1 day past the EDD', other: '%{count} days past the EDD' },
-    destinationPlaceholder: 'Hospital or puskesmas',
+    destinationPlaceholder: 'Hospital or clinic',
     recentDestinations: 'Earlier destinations',
     treatmentHint: 'Drugs and fluids, with dose and time',
     refusal: 'She or her family refused the referral',
@@ -156,8 +157,8 @@ export const progress = {
     },
   },
   partograph: {
-    alertLine: 'Alert line',
-    actionLine: 'Action line',
+    alertLine: 'Alert',
+    actionLine: 'Action',
     birth: 'Birth %{time}',
     descent: 'Descent (fifths)',
     durations: { short: 'Under 20 s', medium: '20–40 s', long: 'Over 40 s', untimed: 'Not timed' },

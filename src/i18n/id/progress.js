@@ -15,7 +15,7 @@ export const progress = {
     start: 'Minggu 0',
     delivered: 'Bersalin',
     ended: 'Berakhir',
-    lastDay: 'Hari ke-42',
+    lastDay: 'Hari 42',
     postnatal: 'Nifas',
     shortTrimester: 'TM%{trimester}',
     session: 'Pemeriksaan',
@@ -25,7 +25,7 @@ export const progress = {
     undated: 'Tanpa HPHT atau HPL USG, grafik disusun menurut tanggal dan tanpa acuan pertumbuhan.',
     addDates: 'Isi HPHT atau HPL',
   },
-  course: {
+  summary: {
     normal: 'Hasil terakhir sesuai acuan.',
     measuredOn: 'Diukur %{date}.',
     attention: 'Perlu perhatian:',
@@ -125,6 +125,7 @@ export const progress = {
       no_baseline: 'Kenaikan dan acuannya memerlukan BB sebelum hamil',
       no_height: 'Acuan IOM memerlukan tinggi badan',
     },
+    latestDate: 'Terakhir %{date}',
     empty: 'Belum ada nilai. Grafik muncul setelah pengukuran pertama.',
     summary: 'Grafik %{title}. %{entries}.',
     openSession: '%{title}: buka pemeriksaan %{time}',
@@ -139,7 +140,7 @@ export const progress = {
     save: 'Simpan rujukan',
     saved: 'Rujukan tersimpan',
     pastEdd: 'Lewat %{count} hari dari HPL',
-    destinationPlaceholder: 'Rumah sakit atau puskesmas',
+    destinationPlaceholder: 'RS atau puskesmas',
     recentDestinations: 'Tujuan sebelumnya',
     treatmentHint: 'Obat dan cairan, beserta dosis dan jamnya',
     refusal: 'Ibu atau keluarga menolak dirujuk',
@@ -156,8 +157,8 @@ export const progress = {
     },
   },
   partograph: {
-    alertLine: 'Garis waspada',
-    actionLine: 'Garis bertindak',
+    alertLine: 'Waspada',
+    actionLine: 'Bertindak',
     birth: 'Lahir %{time}',
     descent: 'Penurunan (perlimaan)',
     durations: {

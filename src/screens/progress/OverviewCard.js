@@ -5,9 +5,16 @@ import { Card } from '../../components/Card';
 import { Chip, SyncChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { t } from '../../i18n';
+import { useClockStore } from '../../store/clockStore';
 import { StageChip } from '../patients/StageChip';
-import { CourseBanners } from './CourseBanners';
+import { formatPregnancyTime } from '../sessions/sessionText';
+import { SummaryBanners } from './SummaryBanners';
 import { Timeline } from './Timeline';
+
+function formatTitle(episode, { status, gaDays }, now) {
+  const hasAge = status === 'postnatal' || (status !== 'closed' && gaDays !== null);
+  return hasAge ? formatPregnancyTime(episode, now) : t('progress.overview');
+}
 
 function UndatedBanner({ pregnancyId }) {
   const navigation = useNavigation();
@@ -18,8 +25,9 @@ function UndatedBanner({ pregnancyId }) {
   return <Banner icon="event" message={t('progress.timeline.undated')} actions={[action]} />;
 }
 
-/** Where she is, whether she is on course and what is owed. */
+/** The timeline, with a summary of the verdicts and of the care that is due. */
 export function OverviewCard({ episode, assessment, progress }) {
+  const now = useClockStore((clock) => clock.now);
   const isOpen = assessment.status !== 'closed';
   const chips = (
     <Row isWrapping>
@@ -29,14 +37,14 @@ export function OverviewCard({ episode, assessment, progress }) {
     </Row>
   );
   return (
-    <Card title={t('progress.overview')} trailing={chips}>
+    <Card title={formatTitle(episode, assessment, now)} trailing={chips}>
       {progress.timeline ? (
         <Timeline progress={progress} pregnancy={episode.pregnancy} />
       ) : (
         <UndatedBanner pregnancyId={episode.pregnancy.id} />
       )}
       {isOpen && (
-        <CourseBanners
+        <SummaryBanners
           pregnancyId={episode.pregnancy.id}
           assessment={assessment}
           progress={progress}

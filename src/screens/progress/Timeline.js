@@ -1,10 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Drawing } from '../../components/charts/Drawing';
 import { Legend } from '../../components/charts/Legend';
 import { Column, Row } from '../../components/Layout';
 import { t } from '../../i18n';
 import { getShortFieldLabel } from '../../i18n/clinicalText';
-import { formatDate, formatShortDate } from '../../i18n/format';
+import { formatShortDate } from '../../i18n/format';
 import { layOutTimeline, SESSION_STYLE, VISIT_STYLE } from '../../services/charts/timelineLayout';
 
 function getEndLabel(pregnancy, end) {
@@ -12,11 +14,11 @@ function getEndLabel(pregnancy, end) {
   return getShortFieldLabel(pregnancy.eddOverride ? 'eddOverride' : 'edd');
 }
 
-function Milestone({ label, date }) {
+function Milestone({ label, date, style }) {
   return (
-    <Column accessible>
+    <Column accessible style={style}>
       <AppText variant="caption">{label}</AppText>
-      <AppText variant="label">{formatDate(date)}</AppText>
+      <AppText variant="label">{formatShortDate(date)}</AppText>
     </Column>
   );
 }
@@ -33,8 +35,10 @@ export function Timeline({ progress: { timeline, nextVisit, postnatal }, pregnan
   // After redating, day 0 is no longer her LMP.
   const startLabel =
     timeline.startDate === pregnancy.lmp ? getShortFieldLabel('lmp') : t('progress.timeline.start');
+  // This puts the end date under its tick, and leaves it room after a very early loss.
+  const lastCellPercentage = Math.min(45, 100 * (1 - timeline.endDay / timeline.lastDay));
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <Drawing
         summary={t('progress.timeline.summary', {
           sessionCount,
@@ -42,12 +46,25 @@ export function Timeline({ progress: { timeline, nextVisit, postnatal }, pregnan
         })}
         layOut={(width) => layOutTimeline(timeline, width)}
       />
-      <Row isSpaced isWrapping gap="xs">
-        <Milestone label={startLabel} date={timeline.startDate} />
-        <Milestone label={getEndLabel(pregnancy, postnatal?.end)} date={timeline.endDate} />
-        <Milestone label={t('progress.timeline.lastDay')} date={timeline.lastDate} />
+      <Row>
+        <Milestone label={startLabel} date={timeline.startDate} style={styles.start} />
+        <Milestone
+          label={getEndLabel(pregnancy, postnatal?.end)}
+          date={timeline.endDate}
+          style={styles.end}
+        />
+        <Milestone
+          label={t('progress.timeline.lastDay')}
+          date={timeline.lastDate}
+          style={[styles.end, { minWidth: `${lastCellPercentage}%` }]}
+        />
       </Row>
       <Legend items={legend.filter(Boolean)} />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  start: { flexGrow: 1 },
+  end: { alignItems: 'flex-end' },
+});

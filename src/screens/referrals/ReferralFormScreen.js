@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { zReferralContent } from '../../api/generated/schemas';
 import { Card } from '../../components/Card';
@@ -16,10 +17,10 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
 import { formatReferralReason } from '../../i18n/referralText';
+import { getPlatform } from '../../services/platform';
 import { readClock } from '../../store/clockStore';
 import { showSnackbar } from '../../store/feedbackStore';
 import { saveChanges } from '../../store/recordsStore';
-import { getPlatform } from '../../services/platform';
 import { DestinationField } from './DestinationField';
 
 function getInitialValues({
@@ -86,7 +87,7 @@ function ReferralForm({ episode, referral, initialReason }) {
         <DestinationField patientId={episode.patient.id} />
       </Card>
       <Card>
-        <TextField name="reason" label={getFieldLabel('reason')} multiline />
+        <TextField name="reason" label={getFieldLabel('reason')} multiline style={styles.reason} />
         <TextField
           name="treatment"
           label={getFieldLabel('treatment')}
@@ -107,3 +108,7 @@ export function ReferralFormScreen({ route }) {
   if (!episode || (referralId && !referral)) return <MissingRecordScreen />;
   return <ReferralForm episode={episode} referral={referral} initialReason={reason} />;
 }
+
+const styles = StyleSheet.create({
+  reason: { minHeight: 128 },
+});

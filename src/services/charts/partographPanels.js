@@ -15,6 +15,8 @@ const DURATION_CLASSES = [
   { code: 'long', maxSeconds: Infinity, color: COLORS.text },
 ];
 const UNTIMED_CLASS = { code: 'untimed', color: COLORS.inputBorder };
+/** The lines are named above their upper ends, where no dilation can cover the names. */
+const LINE_LABEL_CM = 10.8;
 
 const toPlotPoint = ({ hours, value }) => ({ x: hours, y: value });
 
@@ -65,42 +67,44 @@ function createFhrPanel({ fhrPoints, secondFhrPoints }, xAxis) {
   return createPanel('fhrBpm', points, { plot, legend: secondFhrPoints.length > 0 ? series : [] });
 }
 
-/** Returns the bands and guides of the two lines. A partograph that starts at 10 cm has none. */
+/** Returns the bands, guides and labels of the two lines. A start at 10 cm has none. */
 function describeDelayLines(partograph) {
-  const [alertStart, alertEnd] = partograph.alertLine.map(toPlotPoint);
-  const [actionStart, actionEnd] = partograph.actionLine.map(toPlotPoint);
-  if (alertStart.y === alertEnd.y) return { guides: [] };
+  const alertPoints = partograph.alertLine.map(toPlotPoint);
+  const actionPoints = partograph.actionLine.map(toPlotPoint);
+  if (alertPoints[1].x === 0) return { guides: [] };
+  const guides = [
+    {
+      text: t('progress.partograph.alertLine'),
+      anchor: 'middle',
+      color: TONES.amber.color,
+      points: alertPoints,
+    },
+    {
+      text: t('progress.partograph.actionLine'),
+      anchor: 'end',
+      color: TONES.red.color,
+      points: actionPoints,
+    },
+  ];
+  const area = [...alertPoints, actionPoints[1], actionPoints[0]];
   return {
-    bands: [
-      { color: TONES.amber.background, points: [alertStart, alertEnd, actionEnd, actionStart] },
-    ],
-    guides: [
-      {
-        label: t('progress.partograph.alertLine'),
-        color: TONES.amber.color,
-        points: [alertStart, alertEnd],
-      },
-      {
-        label: t('progress.partograph.actionLine'),
-        color: TONES.red.color,
-        points: [actionStart, actionEnd],
-      },
-    ],
+    bands: [{ color: TONES.amber.background, points: area }],
+    guides,
+    labels: guides.map((guide) => ({ ...guide, x: guide.points[1].x, y: LINE_LABEL_CM })),
   };
 }
 
 function createDilationPanel(partograph, birth) {
   const { dilationPoints, descentPoints } = partograph;
   const hasDescent = descentPoints.length > 0;
-  const yAxis = createAxis([], { min: hasDescent ? 0 : 2, max: 10, step: 2 });
-  const { bands, guides } = describeDelayLines(partograph);
-  if (birth) {
-    guides.push({
-      label: t('progress.partograph.birth', { time: formatTime(birth.deliveredAt) }),
-      color: TONES.green.color,
-      points: [yAxis.min, yAxis.max].map((y) => ({ x: birth.hours, y })),
-    });
-  }
+  const axis = createAxis([], { min: hasDescent ? 0 : 2, max: 10, step: 2 });
+  const { bands, guides, labels } = describeDelayLines(partograph);
+  const birthGuide = birth && {
+    label: t('progress.partograph.birth', { time: formatTime(birth.deliveredAt) }),
+    color: TONES.green.color,
+    isDashed: true,
+    points: [axis.min, axis.max].map((y) => ({ x: birth.hours, y })),
+  };
   const descent = {
     label: t('progress.partograph.descent'),
     ...SERIES_STYLES[1],
@@ -108,11 +112,15 @@ function createDilationPanel(partograph, birth) {
   };
   const dilation = { ...SERIES_STYLES[0], points: dilationPoints.map(toPlotPoint) };
   return createPanel('dilationCm', dilationPoints, {
-    plot: { height: 184, yAxis, bands, guides, series: [descent, dilation] },
-    legend: [
-      ...guides.map((guide) => ({ ...guide, isDashed: true })),
-      ...(hasDescent ? [descent] : []),
-    ],
+    plot: {
+      height: 196,
+      yAxis: { ...axis, max: LINE_LABEL_CM },
+      bands,
+      guides: [...guides, birthGuide].filter(Boolean),
+      labels,
+      series: [descent, dilation],
+    },
+    legend: [hasDescent && descent, birthGuide].filter(Boolean),
   });
 }
 

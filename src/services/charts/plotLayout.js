@@ -2,6 +2,7 @@
 // - `height`, and `xAxis` and `yAxis` from `createAxis`, each with an optional `formatTick`
 // - `bands`: `[{ color, points }]`, filled areas
 // - `guides`: `[{ color, points }]`, dashed lines
+// - `labels`: `[{ text, x, y, anchor, color }]`
 // - `bars`: `[{ x, y, color }]`
 // - `series`: `[{ color, isHollow, points }]`; a point with its own `color` is emphasised
 import { COLORS, TONES } from '../../constants/theme';
@@ -61,7 +62,16 @@ function createBar(bar, toPosition) {
 
 /** Returns `{ width, height, shapes, scaleX }` of `plot` drawn at `width`. */
 export function layOutPlot(plot, width) {
-  const { height, xAxis, yAxis, bands = [], guides = [], bars = [], series = [] } = plot;
+  const {
+    height,
+    xAxis,
+    yAxis,
+    bands = [],
+    guides = [],
+    labels = [],
+    bars = [],
+    series = [],
+  } = plot;
   const bottom = height - MARGINS.bottom - (xAxis.formatTick ? X_LABEL_HEIGHT : 0);
   const scaleX = createScale(xAxis, MARGINS.left, width - MARGINS.right);
   const scaleY = createScale(yAxis, bottom, MARGINS.top);
@@ -72,6 +82,7 @@ export function layOutPlot(plot, width) {
     ...guides.map(({ points, color }) =>
       createPolyline(points.map(toPosition), color, { strokeWidth: 1.5, strokeDasharray: '5 4' }),
     ),
+    ...labels.map((label) => createLabel(label.text, toPosition(label), label)),
     ...bars.map((bar) => createBar(bar, toPosition)),
     ...series.flatMap((oneSeries) => listSeriesShapes(oneSeries, toPosition)),
   ];

@@ -64,14 +64,14 @@ test('the alert line starts at the first active dilation, and the action line 4 
 
   expect(plot.guides).toMatchObject([
     {
-      label: 'Alert line',
+      text: 'Alert',
       points: [
         { x: 0, y: 6 },
         { x: 4, y: 10 },
       ],
     },
     {
-      label: 'Action line',
+      text: 'Action',
       points: [
         { x: 4, y: 6 },
         { x: 8, y: 10 },

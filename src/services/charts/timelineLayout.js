@@ -3,7 +3,7 @@ import { createScale } from '../../domain/chartGeometry';
 import { t } from '../../i18n';
 import { createDot, createLabel, createPolyline, createRectangle } from './shapes';
 
-const HEIGHT = 72;
+const HEIGHT = 76;
 const MARGIN = 5;
 const TODAY_LABEL_Y = 7;
 const TODAY_LABEL_HALF_WIDTH = 22;
@@ -39,6 +39,13 @@ function listPeriodShapes({ trimester, startDay, endDay }, scaleX) {
   return [track, createLabel(getPeriodLabel(trimester, width), center, { color })];
 }
 
+function createMilestoneTick(x) {
+  return createPolyline(
+    [TRACK.y, HEIGHT].map((y) => ({ x, y })),
+    COLORS.inputBorder,
+  );
+}
+
 function listTodayShapes(x, width) {
   const { color } = TONES.accent;
   const labelX = Math.min(Math.max(x, TODAY_LABEL_HALF_WIDTH), width - TODAY_LABEL_HALF_WIDTH);
@@ -54,7 +61,7 @@ function listTodayShapes(x, width) {
     createPolyline(
       [
         { x, y: TODAY_LABEL_Y + 10 },
-        { x, y: TRACK.y + 4 },
+        { x, y: TRACK.y },
       ],
       color,
       { strokeWidth: 2 },
@@ -64,11 +71,13 @@ function listTodayShapes(x, width) {
 }
 
 /** Returns `{ width, height, shapes }` of the `timeline` of `computeProgress`. */
-export function layOutTimeline({ periods, lastDay, todayDay, sessionDays, visitDays }, width) {
+export function layOutTimeline(timeline, width) {
+  const { periods, endDay, lastDay, todayDay, sessionDays, visitDays } = timeline;
   const scaleX = createScale({ min: 0, max: lastDay }, MARGIN, width - MARGIN);
   const toPosition = (day) => ({ x: scaleX(day), y: EVENT_Y });
   const shapes = [
     ...periods.flatMap((period) => listPeriodShapes(period, scaleX)),
+    ...[0, endDay, lastDay].map((day) => createMilestoneTick(scaleX(day) - TRACK.gap / 2)),
     createPolyline([0, lastDay].map(toPosition), COLORS.divider, { strokeWidth: 2 }),
     ...(todayDay === null ? [] : listTodayShapes(scaleX(todayDay), width)),
     ...visitDays.map((day) => createDot(toPosition(day), VISIT_STYLE)),

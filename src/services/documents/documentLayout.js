@@ -57,12 +57,14 @@ export function buildDocument(
         <style>${STYLESHEET}</style>
       </head>
       <body style="font-size: ${fontSizePt}pt">
-        <header>
-          <div><strong>${facility.name}</strong><p>${facility.district}</p></div>
-          <h1>${title}</h1>
-        </header>
-        ${content}
-        <footer><small>${confidentiality}<br>${origin}</small></footer>
+        <main>
+          <header>
+            <div><strong>${facility.name}</strong><p>${facility.district}</p></div>
+            <h1>${title}</h1>
+          </header>
+          ${content}
+        </main>
+        <footer><small>${joinParts(patient.name, origin)}<br>${confidentiality}</small></footer>
       </body>
     </html>`;
   return { title, fileName: buildFileName(title, patient.name, date), html: page.source };

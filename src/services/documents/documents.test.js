@@ -160,6 +160,6 @@ test('the record draws the trends and the partograph', () => {
   ];
 
   expect(buildRecord({ sessions }).html).toMatch(
-    /28 cm · in range.*<polygon.*Dilation \(cm\).*<circle.*Action line/s,
+    /28 cm · in range.*<polygon.*Dilation \(cm\).*>Action<.*<circle/s,
   );
 });

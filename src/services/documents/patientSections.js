@@ -14,6 +14,8 @@ import { formatRisk } from '../../i18n/referralText';
 import { renderDetails, renderSection } from './documentLayout';
 import { markup } from './markup';
 
+const MAX_NARROW_TEXT_LENGTH = 26;
+
 function describeField(field, value, label = getFieldLabel(field)) {
   return value != null && { label, value: formatFieldValue(field, value) };
 }
@@ -27,7 +29,11 @@ function formatStatus({ closureReason }, { status, postnatalDay }) {
 
 export function renderIdentity({ patient }, { ageYears }) {
   const details = [
-    { label: getFieldLabel('name'), value: markup`<strong>${patient.name}</strong>` },
+    {
+      label: getFieldLabel('name'),
+      value: markup`<strong>${patient.name}</strong>`,
+      isWide: patient.name.length > MAX_NARROW_TEXT_LENGTH,
+    },
     describeField('nik', patient.nik),
     {
       label: getFieldLabel('dob'),

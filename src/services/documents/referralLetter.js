@@ -1,6 +1,10 @@
 import { assessEpisode } from '../../domain/assessPregnancy';
 import { addDays, findLatest, toCalendarDate } from '../../domain/calendarDates';
-import { findLatestMeasurement, toDisplayValue } from '../../domain/measurements';
+import {
+  findLatestAuscultation,
+  findLatestMeasurement,
+  toDisplayValue,
+} from '../../domain/measurements';
 import { getReferralSnapshot, getReferralStatus } from '../../domain/referrals';
 import { createRuleContext } from '../../domain/ruleContext';
 import { t } from '../../i18n';
@@ -46,14 +50,9 @@ const AVERAGE_RISK_LENGTH = 30;
 
 /** Returns the latest measurement of `field`. "Not heard" replaces an earlier FHR. */
 function findFinding(readings, field) {
-  if (field !== 'fhrBpm') return findLatestMeasurement(readings, field);
-  const auscultations = readings
-    .filter(({ values }) => values.fhrBpm != null || values.isFhrNotHeard)
-    .slice(-1);
-  return (
-    findLatestMeasurement(auscultations, field) ??
-    findLatestMeasurement(auscultations, 'isFhrNotHeard')
-  );
+  return field === 'fhrBpm'
+    ? findLatestAuscultation(readings)
+    : findLatestMeasurement(readings, field);
 }
 
 function findCtgFinding({ ctgConclusions, end }) {

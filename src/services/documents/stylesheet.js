@@ -4,11 +4,13 @@ import { markup } from './markup';
 /** A4 in points. */
 export const PAGE = { width: 595, height: 842, margin: 40 };
 
-// System fonts only: a document is made without a connection.
+// System fonts only: a document is made without a connection. The body is a table, so that its
+// footer repeats the patient's name on each page.
 export const STYLESHEET = markup`
   @page { size: A4; margin: ${PAGE.margin}pt; }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { margin: 0; font-family: Roboto, Helvetica, Arial, sans-serif; line-height: 1.35;
+  body { display: table; table-layout: fixed; width: 100%; margin: 0;
+    font-family: Roboto, Helvetica, Arial, sans-serif; line-height: 1.35;
     color: ${COLORS.text}; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
   h1, h2, p, dl, dd, figure { margin: 0; }
   h1 { font-size: 1.7em; }
@@ -19,7 +21,8 @@ export const STYLESHEET = markup`
   header > :last-child { flex: none; text-align: right; }
   header strong { font-size: 1.3em; }
   section { margin-top: 1.1em; }
-  footer { margin-top: 1.2em; break-before: avoid; }
+  footer { display: table-footer-group; break-inside: avoid; }
+  footer small { display: block; padding-top: 1.2em; }
   dt, small, th { color: ${COLORS.secondaryText}; }
   small { font-size: 0.85em; font-weight: 400; }
   dl > div { display: flex; gap: 0.8em; padding: 0.1em 0; }

@@ -11,16 +11,16 @@ function TrendBanner({ trends, hasAlerts }) {
   if (abnormalTrends.length > 0) {
     const tone = abnormalTrends.some(({ latest }) => latest.severity === 'red') ? 'red' : 'amber';
     const message = abnormalTrends.map(formatTrendFinding).join(', ');
-    return <Banner tone={tone} title={t('progress.course.attention')} message={message} />;
+    return <Banner tone={tone} title={t('progress.summary.attention')} message={message} />;
   }
   const normalDates = trends
     .filter(({ latest }) => latest && getVerdictTone(latest) === 'green')
     .map(({ latest }) => latest.date);
   if (hasAlerts || normalDates.length === 0) return null;
-  const message = t('progress.course.measuredOn', {
+  const message = t('progress.summary.measuredOn', {
     date: formatShortDate(normalDates.sort().pop()),
   });
-  return <Banner tone="green" title={t('progress.course.normal')} message={message} />;
+  return <Banner tone="green" title={t('progress.summary.normal')} message={message} />;
 }
 
 function listDueNames({ contacts, careItems, postnatal }) {
@@ -30,14 +30,14 @@ function listDueNames({ contacts, careItems, postnatal }) {
     ...contacts.trimesters
       .filter(isDue)
       .map(({ requiredCount, creditedCount }) =>
-        t('progress.course.contacts', { count: requiredCount - creditedCount }),
+        t('progress.summary.contacts', { count: requiredCount - creditedCount }),
       ),
-    ...careItems.filter(isDue).map(({ code }) => t(`progress.course.items.${code}`)),
+    ...careItems.filter(isDue).map(({ code }) => t(`progress.summary.items.${code}`)),
   ];
 }
 
 /** The conclusion of the whole screen: alerts, the latest verdicts and the care that is due. */
-export function CourseBanners({ pregnancyId, assessment, progress }) {
+export function SummaryBanners({ pregnancyId, assessment, progress }) {
   const hasAlerts = assessment.alerts.length > 0;
   const dueNames = listDueNames(progress);
   return (
@@ -46,7 +46,7 @@ export function CourseBanners({ pregnancyId, assessment, progress }) {
       <PromptBanner pregnancyId={pregnancyId} assessment={assessment} />
       <TrendBanner trends={(progress.postnatal ?? progress).trends} hasAlerts={hasAlerts} />
       {dueNames.length > 0 && (
-        <Banner icon="checklist" title={t('progress.course.due')} message={dueNames.join(', ')} />
+        <Banner icon="checklist" title={t('progress.summary.due')} message={dueNames.join(', ')} />
       )}
     </Column>
   );
