@@ -20,70 +20,73 @@ export function normalizeSearchText(text) {
     .trim();
 }
 
-/** Returns the forms of the patient's name that are searched. `text` has a space before each word. */
-export const getSearchName = memoizeByObject(({ name }) => {
-  const text = normalizeSearchText(name);
-  const words = text.split(' ');
-  return { words, text: ` ${text}`, compoundText: words.join('') };
+/** Returns the searched forms of a caseload entry. `name` has a space before each word. */
+export const getSearchItem = memoizeByObject((entry) => {
+  const { patient } = entry.episode;
+  const name = normalizeSearchText(patient.name);
+  const words = name.split(' ');
+  return { entry, nik: patient.nik, name: ` ${name}`, words, compoundName: words.join('') };
 });
 
-function containsWord({ text, compoundText }, word) {
-  return text.includes(word) || (word.length >= MIN_COMPOUND_LENGTH && compoundText.includes(word));
+const getSearchItems = memoizeByObject((entries) => entries.map(getSearchItem));
+
+function filterByWord(items, word) {
+  return word.length < MIN_COMPOUND_LENGTH
+    ? items.filter((item) => item.name.includes(word))
+    : items.filter((item) => item.compoundName.includes(word));
 }
 
-function searchNames(entries, query) {
+function searchNames(items, query) {
   const words = normalizeSearchText(query).split(' ');
   const wordStart = ` ${words[0]}`;
-  const matches = words.reduce(
-    (candidates, word) =>
-      candidates.filter(({ episode }) => containsWord(getSearchName(episode.patient), word)),
-    entries,
-  );
   const prefixMatches = [];
   const infixMatches = [];
-  matches.forEach((entry) => {
-    const isPrefix = getSearchName(entry.episode.patient).text.includes(wordStart);
-    (isPrefix ? prefixMatches : infixMatches).push(entry);
+  words.reduce(filterByWord, items).forEach(({ name, entry }) => {
+    (name.includes(wordStart) ? prefixMatches : infixMatches).push(entry);
   });
   return prefixMatches.concat(infixMatches);
 }
 
 /**
- * Returns the `entries` whose NIK contains the digits of `query`, or whose name contains each of
- * its words. Matches at the start of a word come first; otherwise the order is kept.
+ * Returns the `entries` whose NIK contains the digits of `query`, or whose name
+ * contains each of its words. Matches at the start of a word come first, in their given order.
  */
 export function searchPatients(entries, query) {
+  const items = getSearchItems(entries);
   const digits = removeSeparators(query);
   return /^\d+$/.test(digits)
-    ? entries.filter(({ episode }) => episode.patient.nik.includes(digits))
-    : searchNames(entries, query);
+    ? items.filter(({ nik }) => nik.includes(digits)).map(({ entry }) => entry)
+    : searchNames(items, query);
 }
 
 /** Fuse reads the distinct words of about that length, which are far fewer than the names. */
-function findSimilarWords(entries, queryWord) {
+function findSimilarWords(items, queryWord) {
   if (queryWord.length < MIN_FUZZY_LENGTH) return new Set();
-  const words = new Set(entries.flatMap(({ episode }) => getSearchName(episode.patient).words));
-  const candidates = Array.from(words).filter(
+  const candidates = Array.from(new Set(items.flatMap(({ words }) => words))).filter(
     (word) => Math.abs(word.length - queryWord.length) <= MAX_FUZZY_LENGTH_DIFFERENCE,
   );
   return new Set(new Fuse(candidates, FUSE_OPTIONS).search(queryWord).map(({ item }) => item));
 }
 
-function filterBySimilarWord(entries, queryWord) {
-  const similarWords = findSimilarWords(entries, queryWord);
-  return entries.filter(({ episode }) => {
-    const name = getSearchName(episode.patient);
-    return containsWord(name, queryWord) || name.words.some((word) => similarWords.has(word));
-  });
+function filterBySimilarWord(items, queryWord) {
+  const exactMatches = new Set(filterByWord(items, queryWord));
+  const similarWords = findSimilarWords(items, queryWord);
+  return items.filter(
+    (item) => exactMatches.has(item) || item.words.some((word) => similarWords.has(word)),
+  );
 }
 
 /**
- * Returns the `entries` whose name is spelt nearly as `query` and that `searchPatients` misses.
+ * Returns the entries whose name is spelt nearly as `query` and that `searchPatients` misses.
  * A query with a digit has none, because a similar NIK is another woman's. Debounce the calls.
  */
 export function searchSimilarNames(entries, query) {
   if (/\d/.test(query)) return [];
-  const exactMatches = new Set(searchNames(entries, query));
-  const words = normalizeSearchText(query).split(' ');
-  return words.reduce(filterBySimilarWord, entries).filter((entry) => !exactMatches.has(entry));
+  const items = getSearchItems(entries);
+  const exactMatches = new Set(searchNames(items, query));
+  return normalizeSearchText(query)
+    .split(' ')
+    .reduce(filterBySimilarWord, items)
+    .map(({ entry }) => entry)
+    .filter((entry) => !exactMatches.has(entry));
 }

@@ -1,6 +1,6 @@
 import { memoizeByObject } from './memoizeByObject';
 import { listPriorities, PATIENT_FILTERS, PRIORITIES } from './patientFilters';
-import { getSearchName } from './patientSearch';
+import { getSearchItem } from './patientSearch';
 
 const MAX_DATE = '9999-12-31';
 
@@ -18,10 +18,9 @@ function getUrgencyRank(assessment) {
 /** Patients under care come first in every order. The name and then the id break a tie. */
 function createKeyReader(getPrimaryKey) {
   return memoizeByObject((entry) => {
-    const { patient } = entry.episode;
     const careRank = PATIENT_FILTERS.all(entry) ? 0 : 1;
     const primaryKey = getPrimaryKey(entry.assessment);
-    return [careRank, primaryKey, getSearchName(patient).text, patient.id].join('\t');
+    return [careRank, primaryKey, getSearchItem(entry).name, entry.episode.patient.id].join('\t');
   });
 }
 

@@ -81,7 +81,7 @@ export const patients = {
     },
   },
   detail: {
-    bloodType: 'Blood type %{bloodType}',
+    bloodType: 'Blood\u00a0type\u00a0%{bloodType}',
     ringCaption: 'gestation',
     eddFromLmp: 'EDD by LMP',
     eddFromUltrasound: 'EDD by ultrasound',

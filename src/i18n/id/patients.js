@@ -96,7 +96,7 @@ export const patients = {
     },
   },
   detail: {
-    bloodType: 'Gol. darah %{bloodType}',
+    bloodType: 'Gol.\u00a0darah\u00a0%{bloodType}',
     ringCaption: 'minggu',
     eddFromLmp: 'HPL menurut HPHT',
     eddFromUltrasound: 'HPL menurut USG',

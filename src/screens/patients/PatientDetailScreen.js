@@ -20,9 +20,10 @@ import { ReferralCards } from '../referrals/ReferralCards';
 import { SuggestionBanners } from '../risks/SuggestionBanners';
 import { VisitSuggestionCard } from '../schedule/VisitSuggestionCard';
 import { withRecords } from '../sessions/withRecords';
+import { AlertCard } from './detail/AlertCard';
 import { GestationSummary } from './detail/GestationSummary';
 import { IdentityRow } from './detail/IdentityRow';
-import { AlertBanner, PromptBanner, RecordStateBanners } from './detail/PatientBanners';
+import { PromptBanner, RecordStateBanners } from './detail/PatientBanners';
 import { PatientFooter } from './detail/PatientFooter';
 import { PatientMenu } from './detail/PatientMenu';
 import { RiskSummary } from './detail/RiskSummary';
@@ -81,7 +82,7 @@ function PatientDetail({ episode }) {
       onRefresh={syncNow}
       scrollRef={scrollRef}
     >
-      {isActive && <AlertBanner pregnancyId={pregnancy.id} alerts={assessment.alerts} />}
+      {isActive && <AlertCard pregnancyId={pregnancy.id} alerts={assessment.alerts} />}
       <RecordStateBanners episode={episode} />
       {isActive && isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
       {isActive && <PromptBanner pregnancyId={pregnancy.id} assessment={assessment} />}

@@ -6,8 +6,8 @@ import { Card } from '../../components/Card';
 import { Chip, SyncChip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
-import { SPACING, TONE_ICONS } from '../../constants/theme';
-import { listPriorities } from '../../domain/patientFilters';
+import { SPACING, TONE_ICONS, TONES } from '../../constants/theme';
+import { listPriorities, PATIENT_FILTERS } from '../../domain/patientFilters';
 import { t } from '../../i18n';
 import { formatGpa, getFieldLabel, getShortFieldLabel } from '../../i18n/clinicalText';
 import { formatDate, formatShortDate, joinParts } from '../../i18n/format';
@@ -21,6 +21,8 @@ import { useIsOwner } from './useIsOwner';
 const RING_SIZE = 58;
 /** The ring and the EDD already show these. */
 const DATE_PRIORITIES = ['pastEdd', 'dueSoon'];
+/** The risk count badge already has this icon. */
+const CHIP_OVERRIDES = { highRisk: { icon: null } };
 
 function formatSummary(pregnancy, { ageYears, edd, endedOn, isLoss }) {
   const age = t('patients.shortAge', { age: ageYears });
@@ -54,7 +56,7 @@ function StatusChips({ episode, assessment, isOwner }) {
       {priorities
         .filter((priority) => !DATE_PRIORITIES.includes(priority))
         .map((priority) => (
-          <Chip key={priority} {...getPriorityChipProps(priority)} />
+          <Chip key={priority} {...getPriorityChipProps(priority)} {...CHIP_OVERRIDES[priority]} />
         ))}
       {patient.archived && <Chip icon="archive" label={getFieldLabel('archived')} />}
       {!isOwner && <Chip icon="person" label={getMemberName(patient.ownerId)} />}
@@ -69,7 +71,7 @@ export const PatientRow = memo(function PatientRow({ entry, hasNik, onSelect }) 
   const { patient, pregnancy } = episode;
   const isOwner = useIsOwner(patient);
   return (
-    <Card isCompact style={styles.card}>
+    <Card isCompact style={[styles.card, PATIENT_FILTERS.alert(entry) && styles.alertCard]}>
       <Touchable onPress={() => onSelect(episode)} style={styles.row}>
         <GestationRing assessment={assessment} size={RING_SIZE} />
         <Column isExpanded>
@@ -93,6 +95,7 @@ export const PatientRow = memo(function PatientRow({ entry, hasNik, onSelect }) 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0 },
+  alertCard: { borderWidth: 1, borderColor: TONES.red.color },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   chips: { marginTop: SPACING.xs },
   restoreButton: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },

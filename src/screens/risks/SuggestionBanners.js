@@ -5,7 +5,7 @@ import { listSuggestions } from '../../domain/suggestions';
 import { t } from '../../i18n';
 import { formatSuggestion, getRiskName } from '../../i18n/clinicalText';
 import { useClockStore } from '../../store/clockStore';
-import { dismissSuggestion, markFactor } from './riskActions';
+import { acceptSuggestion, dismissSuggestion } from './riskActions';
 
 function SuggestionBanner({ pregnancyId, suggestion }) {
   const { code, isSensitive } = suggestion;
@@ -18,7 +18,7 @@ function SuggestionBanner({ pregnancyId, suggestion }) {
     {
       label: t('clinical.suggestions.accept'),
       icon: 'check',
-      onPress: () => markFactor(pregnancyId, code),
+      onPress: () => acceptSuggestion(pregnancyId, code),
     },
   ];
   return (

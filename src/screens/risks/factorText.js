@@ -11,6 +11,8 @@ import {
 import { formatDate, joinParts } from '../../i18n/format';
 import { getMemberName } from '../../store/members';
 
+const formatUnbrokenDate = (date) => formatDate(date).replace(/ /g, '\u00a0');
+
 /** The trigger value of an auto factor, or the author of a manual one. */
 function formatOrigin(period) {
   return period.trigger
@@ -21,7 +23,7 @@ function formatOrigin(period) {
 /** "TD 150/95 mmHg · 9 Jan 2027", "Belum diperiksa", or '' for a factor that was never marked. */
 export function formatFactorStatus({ state, risk, latest }) {
   if (state === 'not_set') return '';
-  if (risk) return joinParts(formatOrigin(risk), formatDate(risk.detectedAt));
+  if (risk) return joinParts(formatOrigin(risk), formatUnbrokenDate(risk.detectedAt));
   const hasValue = latest && typeof latest.value !== 'boolean';
   return joinParts(t(`clinical.factorStates.${state}`), hasValue && formatMeasurement(latest));
 }

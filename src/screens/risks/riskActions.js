@@ -34,6 +34,12 @@ export function clearFactor(activeRecords) {
   return saveWithFeedback(changes, t('risks.feedback.cleared'), undoAction);
 }
 
+/** It has no undo, because the undo of `markFactor` would also dismiss the suggestion. */
+export function acceptSuggestion(pregnancyId, code) {
+  const changes = [buildRiskActivation(code, createChangeContext(pregnancyId))];
+  return saveWithFeedback(changes, t('risks.feedback.marked'));
+}
+
 export function dismissSuggestion(pregnancyId, code) {
   const changes = [buildSuggestionDismissal(code, createChangeContext(pregnancyId))];
   return saveWithFeedback(changes, t('risks.feedback.dismissed'));

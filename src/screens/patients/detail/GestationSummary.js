@@ -18,6 +18,7 @@ import { getPriorityChipProps } from '../PriorityChip';
 import { StageChip } from '../StageChip';
 
 const RING_SIZE = 112;
+const ICON_SIZE = 88;
 
 function KeyDate({ label, date, note, noteTone }) {
   return (
@@ -82,7 +83,7 @@ export function GestationSummary({ episode, assessment }) {
     <Row gap="lg">
       <GestationRing
         assessment={assessment}
-        size={RING_SIZE}
+        size={isOngoing ? RING_SIZE : ICON_SIZE}
         caption={t('patients.detail.ringCaption')}
       />
       <Column isExpanded>

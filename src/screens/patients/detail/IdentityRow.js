@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { CallButton } from '../../../components/CallButton';
 import { Icon } from '../../../components/Icon';
@@ -55,11 +56,13 @@ export function IdentityRow({ episode }) {
         <ListRow
           leading={<Icon name="badge" tone="primary" />}
           title={t('patients.detail.identity')}
-          subtitle={
-            phone ? formatPhoneNumber(phone) : formatMeasurement({ field: 'nik', value: nik })
-          }
+          trailing={phone ? null : undefined}
           onPress={() => setIsSheetOpen(true)}
-        />
+        >
+          <AppText variant="caption">
+            {phone ? formatPhoneNumber(phone) : formatMeasurement({ field: 'nik', value: nik })}
+          </AppText>
+        </ListRow>
       </Column>
       {phone && <CallButton name={name} phone={phone} />}
       {isSheetOpen && <IdentitySheet episode={episode} onClose={() => setIsSheetOpen(false)} />}

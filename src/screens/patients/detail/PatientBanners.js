@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/Banner';
 import { getPregnancyPrompt } from '../../../domain/pregnancyStatus';
 import { t } from '../../../i18n';
-import { formatAlert, formatPrompt } from '../../../i18n/clinicalText';
+import { formatPrompt } from '../../../i18n/clinicalText';
 import { useCurrentEpisode } from '../useCurrentEpisode';
 
 /** The summary card already shows the days over, so the `past_edd` prompt has no banner. */
@@ -12,28 +12,6 @@ const PROMPT_BANNERS = {
   record_outcome: { tone: 'amber', action: 'recordOutcome', routeName: 'OutcomeForm' },
   offer_closure: { tone: 'primary', action: 'close', routeName: 'ClosePregnancy' },
 };
-
-/** "Refer now" until a referral is recorded. The findings stay until they are assessed again. */
-export function AlertBanner({ pregnancyId, alerts }) {
-  const navigation = useNavigation();
-  if (alerts.length === 0) return null;
-  const findings = alerts.map(formatAlert).join('\n');
-  if (alerts.every(({ isActedOn }) => isActedOn)) return <Banner tone="red" message={findings} />;
-
-  const referAction = {
-    label: t('patients.actions.refer'),
-    onPress: () => navigation.navigate('ReferralForm', { pregnancyId, reason: findings }),
-  };
-  return (
-    <Banner
-      tone="red"
-      icon="emergency"
-      title={t('clinical.referNow')}
-      message={`\n${findings}`}
-      actions={[referAction]}
-    />
-  );
-}
 
 export function PromptBanner({ pregnancyId, assessment }) {
   const navigation = useNavigation();

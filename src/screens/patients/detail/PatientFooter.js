@@ -1,45 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, IconButton } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { SIZES } from '../../../constants/theme';
 import { findOpenLabour } from '../../../domain/pregnancyStatus';
 import { t } from '../../../i18n';
 import { NewSessionSheet } from '../../sessions/NewSessionSheet';
+import { getSessionParams } from '../../sessions/withRecords';
 import { RestoreButton } from '../RestoreButton';
 import { useIsOwner } from '../useIsOwner';
 
-function CareButtons({ episode }) {
+function SessionButton({ episode }) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const pregnancyId = episode.pregnancy.id;
   const labour = !episode.pregnancy.outcome && findOpenLabour(episode.sessions);
+  if (labour) {
+    return (
+      <Button
+        icon="timer"
+        label={t('patients.actions.continueLabour')}
+        onPress={() => navigation.navigate('Labour', getSessionParams(labour))}
+      />
+    );
+  }
   return (
     <>
-      <ButtonRow>
-        <Button
-          variant="outline"
-          icon="event"
-          label={t('patients.actions.schedule')}
-          onPress={() => navigation.navigate('VisitForm', { pregnancyId })}
-        />
-        {labour ? (
-          <Button
-            icon="timer"
-            label={t('patients.actions.continueLabour')}
-            onPress={() => navigation.navigate('Labour', { pregnancyId, sessionId: labour.id })}
-          />
-        ) : (
-          <Button
-            icon="add"
-            label={t('sessions.newSession')}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-      </ButtonRow>
+      <Button icon="add" label={t('sessions.newSession')} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <NewSessionSheet episode={episode} onClose={() => setIsSheetOpen(false)} />}
     </>
+  );
+}
+
+/** When large text wraps the two buttons, Schedule becomes an icon so that the footer stays low. */
+function CareButtons({ episode }) {
+  const navigation = useNavigation();
+  const [isCompact, setIsCompact] = useState(false);
+  const ScheduleButton = isCompact ? IconButton : Button;
+
+  function handleLayout({ nativeEvent }) {
+    if (nativeEvent.layout.height > 2 * SIZES.touchTarget) setIsCompact(true);
+  }
+
+  return (
+    <Row isWrapping={!isCompact} onLayout={handleLayout}>
+      <ScheduleButton
+        variant="outline"
+        tone="primary"
+        icon="event"
+        label={t('patients.actions.schedule')}
+        onPress={() => navigation.navigate('VisitForm', { pregnancyId: episode.pregnancy.id })}
+      />
+      <View style={styles.primaryCell}>
+        <SessionButton episode={episode} />
+      </View>
+    </Row>
   );
 }
 
@@ -65,3 +82,7 @@ export function PatientFooter({ episode }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  primaryCell: { flexGrow: 1, flexShrink: 1 },
+});
