@@ -96,7 +96,7 @@ test('profile', async ({ page, midwife, captureScreen }) => {
 
 test('sign-out and app lock', async ({ page, context, createAccount, captureScreen }) => {
   await signIn(page, await createAccount({ name: LONG_NAME }));
-  await waitForText(page, 'patients.empty.facility.title');
+  await waitForText(page, 'home.empty.title');
   await context.setOffline(true);
   await addPatient(page);
   await pressButton(page, t('common.back'));

@@ -64,8 +64,9 @@ export const accounts = {
     withNewFacility: 'New facility or practice',
     identity: 'About you',
     workplace: 'Where you work',
-    invitationHelp:
-      'No code yet? Ask your facility’s manager, or the Purnama operator if you are an obstetrician. Already registered? Sign in and enter the code under Profile › Facility.',
+    invitationHelp: 'No code yet? Ask your facility’s manager. Doctors ask the Purnama operator.',
+    existingAccountHelp:
+      'Already have an account? Sign in, then enter the code under Profile › Facility.',
     invitedStrHint: 'Required for midwives only.',
     invitedHints: {
       phone: 'The number that received the invitation.',
@@ -75,7 +76,7 @@ export const accounts = {
   code: {
     title: 'Enter the code',
     label: '6-digit code',
-    sentTo: 'Look for the 6-digit code sent to',
+    sentTo: 'Enter the 6 digits sent to',
     submitLabels: {
       signIn: 'Sign in',
       registration: 'Create account',

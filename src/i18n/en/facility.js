@@ -16,6 +16,7 @@ export const facility = {
     you: 'You',
     former: 'Former members',
     alone: 'Invite a colleague to care for the same patients, each from her own phone.',
+    offline: 'You are offline. Changing or updating this list needs a connection.',
     managerOnly: 'Only a manager can invite or remove members.',
   },
   invitations: {

@@ -66,8 +66,8 @@ export const accounts = {
     withNewFacility: 'Faskes atau praktik baru',
     identity: 'Data diri',
     workplace: 'Tempat praktik',
-    invitationHelp:
-      'Belum punya kode? Minta ke pengelola faskes, atau ke operator Purnama untuk dokter SpOG. Sudah punya akun? Masuk, lalu isi kode di Profil › Faskes.',
+    invitationHelp: 'Belum punya? Minta ke pengelola faskes. Dokter meminta ke operator Purnama.',
+    existingAccountHelp: 'Sudah punya akun? Masuk, lalu isi kodenya di Profil › Faskes.',
     invitedStrHint: 'Wajib untuk bidan saja.',
     invitedHints: {
       phone: 'Nomor yang menerima undangan.',
@@ -77,7 +77,7 @@ export const accounts = {
   code: {
     title: 'Masukkan kode',
     label: 'Kode 6 angka',
-    sentTo: 'Lihat kode 6 angka yang dikirim ke',
+    sentTo: 'Isi 6 angka yang dikirim ke',
     submitLabels: { signIn: 'Masuk', registration: 'Buat akun', passwordReset: 'Simpan dan masuk' },
     resend: 'Kirim kode baru',
     resendCountdown: 'Kirim kode baru dalam %{seconds} detik',

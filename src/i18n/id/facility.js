@@ -16,6 +16,7 @@ export const facility = {
     you: 'Anda',
     former: 'Mantan anggota',
     alone: 'Undang rekan untuk merawat pasien yang sama, dari HP masing-masing.',
+    offline: 'Tidak ada sinyal. Daftar ini baru bisa diubah dan diperbarui saat ada internet.',
     managerOnly: 'Hanya pengelola yang bisa mengundang atau mengeluarkan anggota.',
   },
   invitations: {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { zRegistrationRequest } from '../../api/generated/schemas';
-import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -38,7 +38,7 @@ function InvitationCard() {
   return (
     <Card>
       <InvitationCodeField />
-      <AppText variant="secondary">{t('accounts.registration.invitationHelp')}</AppText>
+      <Banner message={t('accounts.registration.invitationHelp')} />
     </Card>
   );
 }
@@ -87,6 +87,7 @@ export function RegistrationScreen({ navigation, route }) {
         <DestinationField type={destinationType} hint={t(`${hintKey}.${destinationType}`)} />
         {destinationType === 'email' && <NewPasswordField name="password" />}
       </Card>
+      {hasInvitation && <Banner message={t('accounts.registration.existingAccountHelp')} />}
     </FormScreen>
   );
 }

@@ -1,6 +1,8 @@
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DividedList } from '../../components/Layout';
+import { IconCircle } from '../../components/Icon';
+import { DividedList, Row } from '../../components/Layout';
 import { DetailRow, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
@@ -21,7 +23,13 @@ export function FacilityScreen({ navigation }) {
 
   return (
     <Screen title={t('facility.title')} footer={editButton} onRefresh={refreshMembers}>
-      <Card title={facility.name}>
+      <Card>
+        <Row gap="lg">
+          <IconCircle name="local-hospital" size={60} />
+          <AppText variant="title" role="heading" aria-level={2}>
+            {facility.name}
+          </AppText>
+        </Row>
         <DividedList>
           <DetailRow
             label={t('accounts.practiceType')}

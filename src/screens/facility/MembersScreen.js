@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../i18n';
 import { refreshMembers } from '../../store/facilityActions';
+import { OfflineBanner } from '../ctg/ServerStates';
 import { SettingsGroup } from '../profile/SettingsGroup';
 import { ActiveMemberRow, FormerMemberRow } from './MemberRows';
 import { PendingInvitations } from './PendingInvitations';
@@ -33,6 +34,7 @@ export function MembersScreen({ navigation }) {
       fab={fab}
       onRefresh={refreshMembers}
     >
+      <OfflineBanner message={t('facility.members.offline')} />
       <SettingsGroup title={t('facility.members.count', { count: activeMembers.length })}>
         {activeMembers.map((member) => (
           <ActiveMemberRow key={member.id} member={member} onRemove={openRemoval} />

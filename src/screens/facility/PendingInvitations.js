@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/States';
 import { TONES } from '../../constants/theme';
 import { useServerAction } from '../../hooks/useServerAction';
-import { useServerData } from '../../hooks/useServerData';
+import { useIsOnline, useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { formatError, formatPhoneNumber, formatShortDate, joinParts } from '../../i18n/format';
 import { refreshMembers, revokeInvitation, sendInvitation } from '../../store/facilityActions';
@@ -73,10 +73,11 @@ function InvitationRow({ invitation }) {
 
 export function PendingInvitations() {
   const { data: invitations, error, isLoading } = useServerData(INVITATIONS_RESOURCE);
+  const isOnline = useIsOnline();
   if (isLoading) return <LoadingState rowCount={1} />;
   return (
     <>
-      {error && (
+      {error && isOnline && (
         <Banner
           tone="amber"
           title={t('facility.invitations.loadFailed')}

@@ -2,33 +2,48 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { Icon } from '../../components/Icon';
+import { Column, Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { SIZES } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../i18n';
 import { joinParts } from '../../i18n/format';
-import { formatDestination } from '../auth/destinations';
+import { DESTINATION_ICONS, formatDestination } from '../auth/destinations';
 import { ReminderSettings } from '../schedule/ReminderSettings';
 import { SettingsGroup } from './SettingsGroup';
 import { AppLockRow, LanguageRow, SignOutRow, SyncRow } from './SettingsRows';
+
+function IdentityLine({ icon, text }) {
+  return (
+    <Row>
+      <Icon name={icon} tone="neutral" size={SIZES.smallIcon} />
+      <AppText variant="secondary">{text}</AppText>
+    </Row>
+  );
+}
 
 function IdentityCard({ user }) {
   return (
     <Card>
       <Row gap="lg">
-        <Avatar name={user.name} size={64} />
+        <Avatar name={user.name} size={60} />
         <Column isExpanded>
           <AppText variant="title">{user.name}</AppText>
-          <AppText variant="secondary">
-            {joinParts(
-              t(`accounts.roles.${user.role}`),
-              user.strNumber && `STR\u00a0${user.strNumber}`,
-            )}
+          <AppText variant="label" tone="accent">
+            {t(`accounts.roles.${user.role}`)}
           </AppText>
-          <AppText variant="secondary">{formatDestination(user)}</AppText>
         </Column>
       </Row>
+      <Divider />
+      <Column gap="sm">
+        <IdentityLine
+          icon={DESTINATION_ICONS[user.phone ? 'phone' : 'email']}
+          text={formatDestination(user)}
+        />
+        {user.strNumber && <IdentityLine icon="badge" text={`STR ${user.strNumber}`} />}
+      </Column>
     </Card>
   );
 }
