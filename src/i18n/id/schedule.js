@@ -5,7 +5,7 @@ export const schedule = {
   newVisit: 'Kunjungan',
   addVisit: 'Jadwalkan kunjungan',
   visitCount: '%{count} kunjungan',
-  lateCounts: { missed: '%{total} terlewat', overdue: '%{total} terlambat' },
+  lateCounts: { missed: '%{total}\u00A0terlewat', overdue: '%{total}\u00A0terlambat' },
   showAll: 'Lihat semua',
   showFewer: 'Ringkas',
   cancelled: 'Kunjungan dibatalkan',
