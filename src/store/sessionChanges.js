@@ -1,4 +1,5 @@
 // Builds the arguments of `saveChanges` for sessions, outcomes and closures, with their visits.
+import { isUnderCare } from '../domain/agenda';
 import { isEarlier, toCalendarDate } from '../domain/calendarDates';
 import { getPregnancyStatus } from '../domain/pregnancyStatus';
 import { findVisitForSession, isVisitOpen, listVisitsToCancel } from '../domain/visits';
@@ -22,10 +23,6 @@ export function readValidationClock() {
     now: new Date(lastServerTime),
     ...(clock.today < serverDate && { serverDate }),
   };
-}
-
-export function acceptsNewSessions({ patient, pregnancy }) {
-  return !patient.archived && !pregnancy.closedOn;
 }
 
 function isRejected(session) {
@@ -80,7 +77,7 @@ function buildVisitReopenings(episode, session) {
   return episode.visits
     .filter((visit) => visit.sessionId === session.id)
     .map((visit) => {
-      const isObsolete = !acceptsNewSessions(episode) || (isPostnatal && visit.kind === 'ANC');
+      const isObsolete = !isUnderCare(episode) || (isPostnatal && visit.kind === 'ANC');
       const status = isObsolete ? 'cancelled' : 'planned';
       return { record: visit, content: { status, sessionId: null } };
     });

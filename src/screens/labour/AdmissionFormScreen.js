@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { isUnderCare } from '../../domain/agenda';
 import {
   findSessionErrors,
   findValueErrors,
@@ -14,7 +15,7 @@ import {
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
 import { getPlatform } from '../../services/platform';
-import { acceptsNewSessions, asksForReason } from '../../store/sessionChanges';
+import { asksForReason } from '../../store/sessionChanges';
 import { ReasonCard } from '../sessions/form/ReasonCard';
 import { SessionDateCard } from '../sessions/form/SessionDateCard';
 import { NoNewSessionScreen } from '../sessions/NoNewSessionScreen';
@@ -119,6 +120,6 @@ function AdmissionAmendmentForm({ episode, session, navigation }) {
 export function AdmissionFormScreen(props) {
   const { episode, session } = props;
   if (session) return <AdmissionAmendmentForm {...props} />;
-  if (acceptsNewSessions(episode)) return <AdmissionForm {...props} />;
+  if (isUnderCare(episode)) return <AdmissionForm {...props} />;
   return <NoNewSessionScreen title={t('labour.admission.title')} episode={episode} />;
 }

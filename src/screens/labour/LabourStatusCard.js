@@ -5,11 +5,11 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { SyncChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
+import { isUnderCare } from '../../domain/agenda';
 import { getLabourStage } from '../../domain/partograph';
 import { t } from '../../i18n';
 import { formatAlert } from '../../i18n/clinicalText';
 import { formatDateTime, formatTime, joinParts } from '../../i18n/format';
-import { acceptsNewSessions } from '../../store/sessionChanges';
 import { FindingBanner } from '../sessions/form/FindingBanners';
 import { getSessionParams } from '../sessions/withRecords';
 import { recordPlacentaNow } from './labourActions';
@@ -98,7 +98,7 @@ export function LabourStatusCard({ session, episode, isObserved }) {
         <FindingBanner key={risk.code} finding={risk} />
       ))}
       <StatusBanner session={session} episode={episode} hasFindings={findings.length > 0} />
-      {stage === 'third' && acceptsNewSessions(episode) && (
+      {stage === 'third' && isUnderCare(episode) && (
         <PlacentaPrompt session={session} isObserved={isObserved} />
       )}
     </Card>

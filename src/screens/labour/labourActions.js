@@ -1,9 +1,9 @@
+import { isUnderCare } from '../../domain/agenda';
 import { isEarlier } from '../../domain/calendarDates';
 import { getPregnancyStatus } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
 import { requestConfirmation } from '../../store/feedbackStore';
 import { saveWithFeedback } from '../../store/saveWithFeedback';
-import { acceptsNewSessions } from '../../store/sessionChanges';
 import { buildCorrectionAction } from '../sessions/corrections';
 import { getSessionParams } from '../sessions/withRecords';
 import { isLabourOngoing } from './labourState';
@@ -56,7 +56,7 @@ export function listLabourActions({ session, episode, navigation }) {
   }));
   const canResume =
     session.fields.disposition &&
-    acceptsNewSessions(episode) &&
+    isUnderCare(episode) &&
     getPregnancyStatus(episode) === 'pregnant';
   return [
     {

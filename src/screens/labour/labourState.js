@@ -1,9 +1,9 @@
 // What the labour screens derive from an INC session.
+import { isUnderCare } from '../../domain/agenda';
 import { isEarlier } from '../../domain/calendarDates';
 import { listReadings } from '../../domain/measurements';
 import { getLabourStage, getPartograph } from '../../domain/partograph';
 import { getPregnancyStatus } from '../../domain/pregnancyStatus';
-import { acceptsNewSessions } from '../../store/sessionChanges';
 
 /** Fields that are measured together: a new value of one ends the earlier value of the other. */
 const PAIRED_FIELDS = { bpSys: 'bpDia', isFhrNotHeard: 'fhrBpm', fhrBpm: 'isFhrNotHeard' };
@@ -19,13 +19,13 @@ export function isAfterBirth({ fields: { deliveredAt } }, instant) {
 /** Returns whether `session` is the labour that she is in now. */
 export function isLabourOngoing({ fields }, episode) {
   const isOpen = !fields.deliveredAt && !fields.disposition;
-  return isOpen && acceptsNewSessions(episode) && getPregnancyStatus(episode) === 'intrapartum';
+  return isOpen && isUnderCare(episode) && getPregnancyStatus(episode) === 'intrapartum';
 }
 
 /** Returns whether `session` takes observations: during labour and after its delivery. */
 export function acceptsObservations(session, episode) {
   const isDelivered = Boolean(session.fields.deliveredAt);
-  return isLabourOngoing(session, episode) || (isDelivered && acceptsNewSessions(episode));
+  return isLabourOngoing(session, episode) || (isDelivered && isUnderCare(episode));
 }
 
 /** Returns the latest value of each field. After the birth, earlier observations do not count. */

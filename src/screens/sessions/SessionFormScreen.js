@@ -4,6 +4,7 @@ import { zAncSessionContent, zPncSessionContent } from '../../api/generated/sche
 import { FormScreen } from '../../components/form/FormScreen';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
+import { isUnderCare } from '../../domain/agenda';
 import { toCalendarDate } from '../../domain/calendarDates';
 import { getGaDaysAt } from '../../domain/gestation';
 import { listSessionFindings } from '../../domain/liveFindings';
@@ -11,7 +12,7 @@ import { getKfCode } from '../../domain/postnatal';
 import { findOpenLabour, getPostnatalDay, getPregnancyEnd } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
 import { useClockStore } from '../../store/clockStore';
-import { acceptsNewSessions, asksForReason } from '../../store/sessionChanges';
+import { asksForReason } from '../../store/sessionChanges';
 import { AncFields } from './AncFields';
 import { ReadingProvider } from './form/ReadingProvider';
 import { ReasonCard } from './form/ReasonCard';
@@ -117,7 +118,7 @@ export function SessionFormScreen(props) {
   const { episode, session, type = session.type } = props;
   const timeZone = useClockStore((clock) => clock.timeZone);
   const end = getPregnancyEnd(episode, timeZone);
-  if (!session && !acceptsNewSessions(episode)) {
+  if (!session && !isUnderCare(episode)) {
     return <NoNewSessionScreen title={t(`sessions.titles.${type}`)} episode={episode} />;
   }
   if (type === 'PNC' && !end) return <DeliveryRequiredScreen {...props} />;

@@ -1,7 +1,7 @@
 import { Column } from '../../components/Layout';
 import { EmptyState } from '../../components/States';
+import { isUnderCare } from '../../domain/agenda';
 import { t } from '../../i18n';
-import { acceptsNewSessions } from '../../store/sessionChanges';
 import { OutcomeCard } from '../pregnancies/OutcomeCard';
 import { SessionCard } from './SessionCard';
 
@@ -9,7 +9,7 @@ import { SessionCard } from './SessionCard';
 export function SessionsSegment({ episode }) {
   const { pregnancy, sessions } = episode;
   if (sessions.length === 0 && !pregnancy.outcome) {
-    const message = t(`sessions.empty.${acceptsNewSessions(episode) ? 'open' : 'closed'}`);
+    const message = t(`sessions.empty.${isUnderCare(episode) ? 'open' : 'closed'}`);
     return <EmptyState icon="assignment" title={t('sessions.empty.title')} message={message} />;
   }
 
