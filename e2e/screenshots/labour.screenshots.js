@@ -1,5 +1,10 @@
 import { t } from '../../src/i18n';
-import { answerDialog, chooseSheetAction, pressButton } from '../support/controls';
+import {
+  answerDialog,
+  chooseMenuAction,
+  chooseSheetAction,
+  pressButton,
+} from '../support/controls';
 import {
   findNewbornCard,
   getInstantMinutesAgo,
@@ -80,7 +85,7 @@ test('birth', async ({ page, midwife, captureScreen }) => {
 
   await pressButton(page, t('labour.placenta.now'));
   await pressButton(page, t('labour.observation.add'));
-  await chooseValues(page, { uterineTone: 'firm' });
+  await chooseValues(page, { uterineTone: 'soft' });
   await fillMeasurements(page, { bloodLossMl: 250, pulseBpm: 84, bpDia: 70, bpSys: 110 });
   await captureScreen('labour-fourth-stage-form');
 
@@ -94,6 +99,11 @@ test('birth', async ({ page, midwife, captureScreen }) => {
   await submitForm(page, t('labour.delivery.save'));
   await captureScreen('labour-fourth-stage');
 
+  await chooseMenuAction(page, t('labour.details'));
+  await pressButton(page, t('sessions.history.showEntries', { count: 2 }));
+  await captureScreen('labour-history');
+
+  await submitForm(page, t('labour.open'));
   await pressButton(page, t('common.back'));
   await captureScreen('labour-card');
 });

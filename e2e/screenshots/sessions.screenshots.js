@@ -32,7 +32,6 @@ test('ANC form', async ({ page, context, midwife, captureScreen }) => {
   await captureScreen('sessions-sheet');
 
   await chooseSheetAction(page, t('sessions.titles.ANC'));
-  await chooseValues(page, { presentation: 'cephalic' });
   await fillMeasurements(page, { weightKg: '63,4', bpDia: 95, bpSys: 150 });
   await captureScreen('sessions-anc');
 

@@ -25,8 +25,12 @@ export function readValidationClock() {
   };
 }
 
-function isRejected(session) {
-  return session.syncErrors?.length > 0;
+function isRejectedForReason({ syncErrors = [] }) {
+  return syncErrors.some(({ code }) => code === 'reason_required');
+}
+
+function isRejectedForContent(session) {
+  return session.syncErrors?.length > 0 && !isRejectedForReason(session);
 }
 
 /** Returns whether `content` amends `session`. Filling an empty field of a labour does not. */
@@ -40,13 +44,14 @@ function isAmendment(session, content) {
 
 /** Returns whether a form that edits the stored `session` has a reason field. */
 export function asksForReason(session) {
-  return Boolean(session) && !isRejected(session);
+  return Boolean(session) && !isRejectedForContent(session);
 }
 
 /** Returns the `[{ field, code }]` of amending the stored `session` without a `reason`. */
 export function findReasonErrors({ session, content, reason }) {
-  const isMissing = !reason && asksForReason(session) && isAmendment(session, content);
-  return isMissing ? [{ field: 'reason', code: 'reason_required' }] : [];
+  const isRequired =
+    isRejectedForReason(session) || (asksForReason(session) && isAmendment(session, content));
+  return isRequired && !reason ? [{ field: 'reason', code: 'reason_required' }] : [];
 }
 
 function buildCancellations(visits, event) {
@@ -91,7 +96,8 @@ function hasDelivery({ voided, fields }) {
 export function buildSessionUpdate(episode, { session, content, reason }) {
   const isNewDelivery = hasDelivery({ ...session, ...content }) && !hasDelivery(session);
   // The server requires a reason also for the correction of a rejected update.
-  const needsDefaultReason = !reason && isRejected(session) && isAmendment(session, content);
+  const needsDefaultReason =
+    !reason && isRejectedForContent(session) && isAmendment(session, content);
   return [
     {
       record: session,

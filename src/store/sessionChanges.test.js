@@ -93,6 +93,11 @@ describe('amendment reason', () => {
   const rejectedAnc = { ...anc, syncErrors: [{ field: 'fields.hbGdl', code: 'out_of_range' }] };
 
   test.each([
+    [
+      'resending an update that the server rejected without a reason',
+      { ...anc, syncErrors: [{ field: 'reason', code: 'reason_required' }] },
+      anc.fields,
+    ],
     ['changing an ANC value', anc, { hbGdl: 12 }],
     ['adding an ANC value', anc, { hbGdl: 11, muacCm: 25 }],
     ['correcting an observation', labour, { observations: [{ ...observation, fhrBpm: 104 }] }],

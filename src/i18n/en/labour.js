@@ -4,7 +4,6 @@ export const labour = {
   partograph: 'Partograph',
   details: 'Details and history',
   recordBirth: 'Record birth',
-  refer: 'Record referral',
   admittedAt: 'Admitted %{time}',
   stageSince: 'since %{time}',
   admission: {
@@ -63,7 +62,6 @@ export const labour = {
     second: { title: 'Fully dilated.', message: 'Prepare for the birth.' },
     referred: { title: 'Referred.', message: 'Record the outcome when you have news.' },
     not_in_labour: { title: 'Not in labour.', message: 'Admit her again when labour starts.' },
-    actedOn: 'Referral recorded.',
   },
   ending: {
     referred: {

@@ -4,7 +4,6 @@ export const labour = {
   partograph: 'Partograf',
   details: 'Rincian dan riwayat',
   recordBirth: 'Catat kelahiran',
-  refer: 'Catat rujukan',
   admittedAt: 'Masuk %{time}',
   stageSince: 'sejak %{time}',
   admission: {
@@ -63,7 +62,6 @@ export const labour = {
     second: { title: 'Pembukaan lengkap.', message: 'Siapkan pertolongan persalinan.' },
     referred: { title: 'Dirujuk.', message: 'Catat hasil kehamilan setelah ada kabar.' },
     not_in_labour: { title: 'Belum inpartu.', message: 'Terima kembali saat persalinan dimulai.' },
-    actedOn: 'Rujukan tercatat.',
   },
   ending: {
     referred: {

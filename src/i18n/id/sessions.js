@@ -36,6 +36,15 @@ export const sessions = {
     kfWindow: '%{code} untuk hari ke-%{firstDay} sampai %{lastDay}',
     expectedLochia: 'Normal pada hari ke-%{day}: %{value}',
   },
+  abnormalValues: {
+    bpSys: 'Tekanan darah rendah',
+    temperatureC: 'Demam',
+    bloodLossMl: 'Perdarahan banyak',
+    oedema: 'Edema',
+    uterineTone: 'Uterus lembek',
+    lochia: 'Lokia purulenta',
+    involution: 'Subinvolusi',
+  },
   stats: {
     bp: 'TD mmHg',
     weightKg: 'BB kg',

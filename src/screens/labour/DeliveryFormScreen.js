@@ -35,8 +35,9 @@ function normalizeValues({ fields, ...values }) {
 /** Records or amends the birth, the newborns and the third stage of the INC `session`. */
 export function DeliveryFormScreen({ episode, session, navigation }) {
   const timeZone = useClockStore((clock) => clock.timeZone);
+  const draftKey = `delivery:${session.id}`;
   const form = useSessionForm({
-    draftKey: `delivery:${session.id}`,
+    draftKey,
     episode,
     session,
     schema: SCHEMA,
@@ -47,7 +48,10 @@ export function DeliveryFormScreen({ episode, session, navigation }) {
     onSaved: () => navigation.popTo('Labour', getSessionParams(session)),
   });
   const isAmendment = Boolean(form.snapshot.openedSession.fields.deliveredAt);
-  const removeAction = buildCorrectionAction(navigation, session, { correction: 'removeDelivery' });
+  const removeAction = buildCorrectionAction(navigation, session, {
+    correction: 'removeDelivery',
+    obsoleteDraftKey: draftKey,
+  });
 
   return (
     <FormScreen

@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+
 import { AppText } from '../../components/AppText';
 import { OverflowMenu } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -21,11 +23,9 @@ import { acceptsObservations } from './labourState';
 import { LabourStatusCard } from './LabourStatusCard';
 import { ObservationsCard } from './ObservationsCard';
 
-export function LabourScreen(props) {
+function LabourRecord(props) {
   const { episode, session, navigation } = props;
   const now = useClockStore((clock) => clock.now);
-  if (session.voided) return <SessionDetailScreen {...props} />;
-
   const params = getSessionParams(session);
   const isDelivered = Boolean(session.fields.deliveredAt);
   const isOpen = acceptsObservations(session, episode);
@@ -33,6 +33,12 @@ export function LabourScreen(props) {
   const openDelivery = () => navigation.navigate('DeliveryForm', params);
   const openObservation = (observationId) =>
     navigation.navigate('ObservationForm', { ...params, observationId });
+
+  // A change can raise an alert, which is shown at the top.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [session.amendments.length]);
 
   const footer = isOpen && (
     <ButtonRow>
@@ -50,9 +56,10 @@ export function LabourScreen(props) {
       headerTrailing={<OverflowMenu actions={listLabourActions(props)} />}
       footer={footer}
       onRefresh={syncNow}
+      scrollRef={scrollRef}
     >
       <SyncErrorBanners session={session} />
-      <LabourStatusCard session={session} episode={episode} isObserved={dueChecks.length > 0} />
+      <LabourStatusCard session={session} episode={episode} dueChecks={dueChecks} />
       {isDelivered && <DeliveryCard session={session} episode={episode} onEdit={openDelivery} />}
       {isDelivered && <VisitSuggestionCard episode={episode} />}
       <Card title={t('labour.partograph')}>
@@ -61,7 +68,6 @@ export function LabourScreen(props) {
       <ObservationsCard
         session={session}
         episode={episode}
-        dueChecks={dueChecks}
         onSelect={({ id }) => openObservation(id)}
       />
       {session.notes && (
@@ -71,4 +77,9 @@ export function LabourScreen(props) {
       )}
     </Screen>
   );
+}
+
+/** The live record of an INC session. A voided one is read-only. */
+export function LabourScreen(props) {
+  return props.session.voided ? <SessionDetailScreen {...props} /> : <LabourRecord {...props} />;
 }

@@ -144,3 +144,17 @@ test('a referred labour can be resumed with a reason', async () => {
 
   expect(getStoredLabour().fields).not.toHaveProperty('disposition');
 });
+
+test('a birth is recorded again after its removal from an edited form', async () => {
+  await renderLabour(buildLabour({}, DELIVERY));
+  await pressButton('Edit birth record');
+  await typeText('Blood loss', '200');
+  await chooseMenuAction('Remove birth record');
+  await pressOption('radio', 'Wrong patient');
+  await pressButton('Remove birth record');
+
+  await pressButton('Record birth');
+  await pressButton('Save birth');
+
+  expect(getStoredLabour().fields.deliveredAt).toBe(NOW);
+});

@@ -7,52 +7,40 @@ import { SyncChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { isUnderCare } from '../../domain/agenda';
 import { getLabourStage } from '../../domain/partograph';
+import { getPregnancyStatus } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
-import { formatAlert } from '../../i18n/clinicalText';
 import { formatDateTime, formatTime, joinParts } from '../../i18n/format';
+import { AlertBanner } from '../patients/detail/PatientBanners';
 import { FindingBanner } from '../sessions/form/FindingBanners';
 import { getSessionParams } from '../sessions/withRecords';
+import { DueChips } from './DueChips';
 import { recordPlacentaNow } from './labourActions';
 import { getProgressStatus, isLabourOngoing } from './labourState';
 import { LatestValues } from './LatestValues';
 import { useLabourFindings } from './useLabourFindings';
 
 /** The action line has no entry, because it raises an alert. */
-const STATUS_TONES = {
-  latent: 'primary',
-  normal: 'green',
-  alert: 'amber',
-  second: 'primary',
-  referred: 'amber',
-  not_in_labour: 'neutral',
-};
+const PROGRESS_TONES = { latent: 'primary', normal: 'green', alert: 'amber', second: 'primary' };
 
-function AlertBanner({ alerts, pregnancyId }) {
-  const navigation = useNavigation();
-  const isActedOn = alerts.every((alert) => alert.isActedOn);
-  const referAction = {
-    label: t('labour.refer'),
-    onPress: () => navigation.navigate('ReferralForm', { pregnancyId }),
-  };
-  return (
-    <Banner
-      tone="red"
-      icon="local-hospital"
-      title={t(isActedOn ? 'labour.status.actedOn' : 'clinical.findingAdvice.alert')}
-      message={alerts.map((alert) => `${formatAlert(alert)}.`).join(' ')}
-      actions={isActedOn ? [] : [referAction]}
-    />
-  );
-}
-
-function StatusBanner({ session, episode, hasFindings }) {
-  const status = isLabourOngoing(session, episode)
-    ? getProgressStatus(session)
-    : session.fields.disposition;
-  const tone = STATUS_TONES[status];
+function ProgressBanner({ session, hasFindings }) {
+  const status = getProgressStatus(session);
+  const tone = PROGRESS_TONES[status];
   // A green banner beside an abnormal finding would read as reassurance.
   if (!tone || (tone === 'green' && hasFindings)) return null;
   return <Banner tone={tone} {...t(`labour.status.${status}`)} />;
+}
+
+/** The next step is shown only while she is still pregnant. */
+function DispositionBanner({ session: { pregnancyId, fields }, episode }) {
+  const navigation = useNavigation();
+  const { title, message } = t(`labour.status.${fields.disposition}`);
+  if (getPregnancyStatus(episode) !== 'pregnant') return <Banner tone="neutral" title={title} />;
+  const outcomeAction = {
+    label: t('pregnancies.outcome.record'),
+    onPress: () => navigation.navigate('OutcomeForm', { pregnancyId }),
+  };
+  const actions = fields.disposition === 'referred' ? [outcomeAction] : [];
+  return <Banner title={title} message={message} actions={actions} />;
 }
 
 function PlacentaPrompt({ session, isObserved }) {
@@ -73,11 +61,12 @@ function PlacentaPrompt({ session, isObserved }) {
   );
 }
 
-/** The latest values and what they call for. `isObserved` holds while observations are due. */
-export function LabourStatusCard({ session, episode, isObserved }) {
+/** The latest values and what they call for. `dueChecks` come from `listDueObservations`. */
+export function LabourStatusCard({ session, episode, dueChecks }) {
+  const isObserved = dueChecks.length > 0;
   const findings = useLabourFindings(session, episode);
   const alerts = findings.filter(({ kind }) => kind === 'alert');
-  const risks = findings.filter(({ kind }) => kind === 'risk');
+  const otherFindings = findings.filter(({ kind }) => kind !== 'alert');
   const { stage, startedAt } = getLabourStage(session);
   const caption = isObserved
     ? joinParts(
@@ -93,11 +82,15 @@ export function LabourStatusCard({ session, episode, isObserved }) {
         <SyncChip record={session} />
       </Row>
       <LatestValues session={session} findings={findings} />
-      {alerts.length > 0 && <AlertBanner alerts={alerts} pregnancyId={session.pregnancyId} />}
-      {risks.map((risk) => (
-        <FindingBanner key={risk.code} finding={risk} />
+      {isObserved && <DueChips checks={dueChecks} />}
+      <AlertBanner alerts={alerts} pregnancyId={session.pregnancyId} />
+      {otherFindings.map((finding) => (
+        <FindingBanner key={finding.code} finding={finding} />
       ))}
-      <StatusBanner session={session} episode={episode} hasFindings={findings.length > 0} />
+      {isLabourOngoing(session, episode) && (
+        <ProgressBanner session={session} hasFindings={findings.length > 0} />
+      )}
+      {session.fields.disposition && <DispositionBanner session={session} episode={episode} />}
       {stage === 'third' && isUnderCare(episode) && (
         <PlacentaPrompt session={session} isObserved={isObserved} />
       )}

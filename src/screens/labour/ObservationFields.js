@@ -5,7 +5,7 @@ import { TextField } from '../../components/form/TextField';
 import { listObservationFindings } from '../../domain/liveFindings';
 import { findObservationErrors } from '../../domain/validation/sessionRules';
 import { t } from '../../i18n';
-import { getFieldLabel } from '../../i18n/clinicalText';
+import { getFieldLabel, getShortFieldLabel } from '../../i18n/clinicalText';
 import { useClockStore } from '../../store/clockStore';
 import { ChoiceField } from '../sessions/form/ChoiceField';
 import { DangerSignsCard } from '../sessions/form/DangerSignsCard';
@@ -49,7 +49,7 @@ function ProgressCard() {
       </FieldRow>
       <FieldRow>
         <MeasurementField field="dilationCm" />
-        <MeasurementField field="descentFifths" />
+        <MeasurementField field="descentFifths" label={getShortFieldLabel('descentFifths')} />
       </FieldRow>
       <FindingBanners fields={['dilationCm']} />
       <ChoiceField field="membranes" />

@@ -41,8 +41,9 @@ function listObservationSyncErrors({ syncErrors }, observationId) {
 }
 
 function ObservationForm({ episode, session, observationId, navigation }) {
+  const draftKey = `observation:${observationId ?? session.id}`;
   const form = useSessionForm({
-    draftKey: `observation:${observationId ?? session.id}`,
+    draftKey,
     episode,
     session,
     schema: SCHEMA,
@@ -66,6 +67,7 @@ function ObservationForm({ episode, session, observationId, navigation }) {
   const newTitleKey = isAfterBirth(session, observedAt) ? 'fourthStageTitle' : 'title';
   const removeAction = buildCorrectionAction(navigation, session, {
     correction: 'removeObservation',
+    obsoleteDraftKey: draftKey,
     observationId,
   });
 

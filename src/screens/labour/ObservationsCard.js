@@ -3,54 +3,28 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { Column, DividedList, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { SPACING } from '../../constants/theme';
+import { appendAbnormalValues } from '../../domain/abnormalValues';
 import { toCalendarDate } from '../../domain/calendarDates';
 import { listObservationFindings } from '../../domain/liveFindings';
 import { listObservations } from '../../domain/partograph';
 import { t } from '../../i18n';
-import { getShortFieldLabel } from '../../i18n/clinicalText';
 import { formatShortDate, formatTime, joinParts } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { FindingChips } from '../sessions/FindingChips';
 import { listObservationTexts } from './labourText';
 
-function getCheckName(code) {
-  if (code === 'fourthStage') return t('labour.due.fourthStage');
-  return getShortFieldLabel(code === 'bpSys' ? 'bp' : code);
-}
-
-/** Every check that is due, or else the next one. */
-function DueChips({ checks }) {
-  const visibleChecks = checks.filter(({ isDue }, index) => isDue || index === 0);
-  return (
-    <Row isWrapping style={styles.dueChips}>
-      {visibleChecks.map(({ code, dueAt, isDue }) => (
-        <Chip
-          key={code}
-          tone={isDue ? 'amber' : 'primary'}
-          icon={isDue ? 'alarm' : 'schedule'}
-          label={t(isDue ? 'labour.due.overdue' : 'labour.due.next', {
-            name: getCheckName(code),
-            time: formatTime(dueAt),
-          })}
-        />
-      ))}
-    </Row>
-  );
-}
-
 function ObservationRow({ observation, session, episode, onSelect }) {
   const today = useClockStore((clock) => clock.today);
   const timeZone = useClockStore((clock) => clock.timeZone);
   // Every row runs all the rules, and the screen renders each minute.
-  const findings = useMemo(
-    () =>
-      session.voided ? [] : listObservationFindings(observation, { session, episode, timeZone }),
-    [observation, session, episode, timeZone],
-  );
+  const findings = useMemo(() => {
+    if (session.voided) return [];
+    const ruleFindings = listObservationFindings(observation, { session, episode, timeZone });
+    return appendAbnormalValues(ruleFindings, observation);
+  }, [observation, session, episode, timeZone]);
   const { observedAt } = observation;
   const [title, ...otherTexts] = listObservationTexts(observation);
   const time = (
@@ -79,11 +53,11 @@ function ObservationRow({ observation, session, episode, onSelect }) {
   );
 }
 
-/** The observations, newest first. `dueChecks` come from `listDueObservations`. */
-export function ObservationsCard({ session, episode, dueChecks = [], onSelect }) {
+/** The observations, newest first. */
+export function ObservationsCard({ session, episode, onSelect }) {
   const observations = listObservations(session).reverse();
   return (
-    <Card title={t('labour.observation.listTitle')} trailing={<DueChips checks={dueChecks} />}>
+    <Card title={t('labour.observation.listTitle')}>
       {observations.length === 0 ? (
         <AppText variant="secondary">{t('labour.observation.empty')}</AppText>
       ) : (
@@ -104,7 +78,6 @@ export function ObservationsCard({ session, episode, dueChecks = [], onSelect })
 }
 
 const styles = StyleSheet.create({
-  dueChips: { maxWidth: '100%' },
   time: { fontVariant: ['tabular-nums'] },
   findings: { paddingTop: SPACING.xs },
 });

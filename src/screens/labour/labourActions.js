@@ -4,6 +4,7 @@ import { getPregnancyStatus } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
 import { requestConfirmation } from '../../store/feedbackStore';
 import { saveWithFeedback } from '../../store/saveWithFeedback';
+import { readValidationClock } from '../../store/sessionChanges';
 import { buildCorrectionAction } from '../sessions/corrections';
 import { getSessionParams } from '../sessions/withRecords';
 import { isLabourOngoing } from './labourState';
@@ -23,7 +24,7 @@ async function fillFields(session, fields, message) {
 }
 
 export function recordPlacentaNow(session) {
-  const placentaDeliveredAt = new Date().toISOString();
+  const placentaDeliveredAt = readValidationClock().now.toISOString();
   return fillFields(session, { placentaDeliveredAt }, t('labour.placenta.saved'));
 }
 

@@ -28,7 +28,8 @@ const OBSERVATION_FIELDS = [
 function formatObservationValue(field, value) {
   if (field === 'isFhrNotHeard') return value && getFieldLabel(field);
   if (field === 'drugsGiven') return value;
-  if (field !== 'dangerSigns') return formatMeasurement({ field, value });
+  // No-break spaces keep a value on one line with its name and unit.
+  if (field !== 'dangerSigns') return formatMeasurement({ field, value }).replace(/ /g, '\u00a0');
   return value.length > 0 ? formatFieldValue(field, value) : t('sessions.noDangerSigns');
 }
 

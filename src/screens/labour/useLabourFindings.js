@@ -1,6 +1,8 @@
+import { appendAbnormalValues } from '../../domain/abnormalValues';
 import { findLatest } from '../../domain/calendarDates';
 import { useAssessment } from '../../hooks/useAssessment';
-import { isLabourOngoing } from './labourState';
+import { listSourceFields } from '../sessions/ReadingStats';
+import { getLatestValues, isLabourOngoing } from './labourState';
 
 const OBSERVED_FIELDS = ['fhrBpm', 'secondFetusFhrBpm', 'bp', 'proteinuria', 'bloodLossMl'];
 
@@ -13,13 +15,16 @@ export function useLabourFindings(session, episode) {
   const validSessions = episode.sessions.filter(({ voided }) => !voided);
   const isLatest = findLatest(validSessions, 'date')?.id === session.id;
   if (!isLatest && !isLabourOngoing(session, episode)) return [];
-  const riskFields = OBSERVED_FIELDS.filter((field) =>
-    alerts.every((alert) => alert.field !== field),
-  );
-  return [
-    ...alerts.map((alert) => ({ ...alert, kind: 'alert', severity: 'red', fields: [alert.field] })),
-    ...risks
-      .filter(({ trigger }) => riskFields.includes(trigger?.field))
-      .map((risk) => ({ ...risk, kind: 'risk', fields: [risk.trigger.field] })),
-  ];
+  const alertFields = alerts.map(({ field }) => field);
+  const alertFindings = alerts.map((alert) => ({
+    ...alert,
+    kind: 'alert',
+    severity: 'red',
+    fields: listSourceFields(alert.field),
+  }));
+  const riskFindings = risks
+    .filter(({ trigger }) => OBSERVED_FIELDS.includes(trigger?.field))
+    .filter(({ trigger }) => !alertFields.includes(trigger.field))
+    .map((risk) => ({ ...risk, kind: 'risk', fields: listSourceFields(risk.trigger.field) }));
+  return appendAbnormalValues([...alertFindings, ...riskFindings], getLatestValues(session));
 }

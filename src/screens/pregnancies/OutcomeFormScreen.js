@@ -23,6 +23,7 @@ import { saveWithFeedback } from '../../store/saveWithFeedback';
 import { buildOutcomeUpdate } from '../../store/sessionChanges';
 import { createNewbornValues, NewbornFields } from '../labour/NewbornFields';
 import { ChoiceField } from '../sessions/form/ChoiceField';
+import { FindingBanners } from '../sessions/form/FindingBanners';
 import { MeasurementField } from '../sessions/form/MeasurementField';
 import { ReadingProvider } from '../sessions/form/ReadingProvider';
 
@@ -39,6 +40,7 @@ function DetailFields({ type }) {
         <ChoiceField field="deliveryLocation" label={locationLabel} />
         {isBirth && <ChoiceField field="deliveryMode" />}
         <MeasurementField field="bloodLossMl" />
+        <FindingBanners fields={['bloodLossMl']} />
       </Card>
       {isBirth && <NewbornFields name="outcome.newborns" isStillbirth={type === 'stillbirth'} />}
     </>

@@ -1,6 +1,6 @@
 import { Chip } from '../../components/Chip';
 import { TONE_ICONS } from '../../constants/theme';
-import { describeFinding } from '../../i18n/clinicalText';
+import { describeLiveFinding } from './sessionText';
 
 export function FindingChips({ findings }) {
   return findings.map((finding) => (
@@ -8,7 +8,7 @@ export function FindingChips({ findings }) {
       key={finding.code}
       tone={finding.severity}
       icon={TONE_ICONS[finding.severity]}
-      label={describeFinding(finding).title}
+      label={describeLiveFinding(finding).title}
     />
   ));
 }

@@ -4,6 +4,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
+import { removeDraft } from '../../store/draftsStore';
 import { asksForReason } from '../../store/sessionChanges';
 import { findObservation } from '../labour/labourState';
 import { CORRECTIONS } from './corrections';
@@ -13,12 +14,16 @@ import { getSessionParams } from './withRecords';
 
 const SCHEMA = createFormSchema({});
 
-/** Asks for the reason of `correction`, a key of CORRECTIONS, and applies it. */
+/**
+ * Asks for the reason of `correction`, a key of CORRECTIONS, and applies it. `obsoleteDraftKey` is
+ * the draft of the form that edits what the correction removes.
+ */
 export function SessionCorrectionScreen({
   episode,
   session,
   correction,
   observationId,
+  obsoleteDraftKey,
   navigation,
 }) {
   const { icon, tone, reasonCodes, buildContent, findErrors, returnsToLabour } =
@@ -37,6 +42,7 @@ export function SessionCorrectionScreen({
     syncErrors: [],
     savedMessage: text.saved,
     onSaved() {
+      if (obsoleteDraftKey) removeDraft(obsoleteDraftKey);
       if (returnsToLabour) navigation.popTo('Labour', getSessionParams(session));
       else navigation.popTo('PatientDetail', { pregnancyId: session.pregnancyId });
     },

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildInstant, buildSession } from '../../../dev/testing/recordBuilders';
+import { buildInstant, buildSession, PREGNANCY_ID } from '../../../dev/testing/recordBuilders';
 import { pressButton, typeText } from '../../../dev/testing/renderScreen';
 import {
   getStoredEpisode,
@@ -173,4 +173,35 @@ test('an amended screening result is masked in the detail and the history until 
   await pressButton(/HBsAg/);
 
   expect(screen.getByText('Reactive (added)')).toBeOnTheScreen();
+});
+
+test('a recorded outcome can be changed', async () => {
+  const outcome = {
+    type: 'live_birth',
+    date: '2027-01-04',
+    newborns: [{ status: 'live', apgar1: 7 }],
+  };
+  const { navigationRef } = await renderNewSession('PNC', { pregnancy: { outcome } });
+  await act(async () => navigationRef.navigate('OutcomeForm', { pregnancyId: PREGNANCY_ID }));
+
+  await pressOption('radio', 'Stillbirth');
+  await pressButton('Save outcome');
+
+  expect(getStoredEpisode().pregnancy.outcome).toEqual({
+    ...outcome,
+    type: 'stillbirth',
+    newborns: [{ status: 'stillborn' }],
+  });
+});
+
+test('a session entered in error can be restored', async () => {
+  const session = buildSession({ voided: true, fields: { hbGdl: 9 } });
+  await renderSessionRoute('SessionDetail', { sessionId: session.id }, { sessions: [session] });
+
+  await pressButton('More actions');
+  await pressButton('Restore session');
+  await pressOption('radio', 'Pressed by mistake');
+  await pressButton('Restore session');
+
+  expect(getStoredEpisode().sessions).toMatchObject([{ voided: false }]);
 });

@@ -3,6 +3,7 @@ import { getGaDays } from '../../domain/gestation';
 import { listValidSessions } from '../../domain/measurements';
 import { getPostnatalDay, getPregnancyEnd } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
+import { describeFinding } from '../../i18n/clinicalText';
 import { formatGestationalAge, joinParts } from '../../i18n/format';
 import { readClock } from '../../store/clockStore';
 
@@ -22,6 +23,12 @@ export function formatPregnancyTime(episode, instant) {
 /** "Siti Rahmawati · 32 mgg 4 hr" */
 export function formatSubtitle(episode, instant) {
   return joinParts(episode.patient.name, formatPregnancyTime(episode, instant));
+}
+
+/** Like `describeFinding`. An abnormal value has a title and no advice. */
+export function describeLiveFinding(finding) {
+  if (finding.kind !== 'value') return describeFinding(finding);
+  return { title: t(`sessions.abnormalValues.${finding.code}`) };
 }
 
 /** "ANC 4", "KF2" or "INC". A voided ANC session has no number. */

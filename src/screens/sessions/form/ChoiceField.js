@@ -4,21 +4,13 @@ import { joinParts } from '../../../i18n/format';
 import { formatPrevious } from './MeasurementField';
 import { useReadingField } from './ReadingProvider';
 
-/** Values that are abnormal although no risk rule or alert reads them. */
-const ABNORMAL_VALUES = {
-  oedema: true,
-  uterineTone: 'soft',
-  lochia: 'purulenta',
-  involution: 'subinvolution',
-};
-
 /** An enum or yes/no field of the reading. `optionValues` defaults to all values of its schema. */
 export function ChoiceField({ field, optionValues, reference, ...fieldProps }) {
   const { name, label, schema, tone, previous } = useReadingField(field);
   const options = (optionValues ?? schema.options ?? [false, true]).map((value) => ({
     value,
     label: formatValueWithoutUnit(field, value),
-    tone: ABNORMAL_VALUES[field] === value ? 'amber' : tone,
+    tone,
   }));
   return (
     <OptionField

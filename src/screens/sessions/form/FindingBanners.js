@@ -1,12 +1,12 @@
 import { Banner } from '../../../components/Banner';
-import { describeFinding } from '../../../i18n/clinicalText';
+import { describeLiveFinding } from '../sessionText';
 import { useReading } from './ReadingProvider';
 
 /** An alert leads with "Rujuk segera", a risk with its name. */
 export function FindingBanner({ finding }) {
-  const { title, advice } = describeFinding(finding);
+  const { title, advice } = describeLiveFinding(finding);
   return finding.kind === 'alert' ? (
-    <Banner tone="red" icon="local-hospital" title={advice} message={`${title}.`} />
+    <Banner tone="red" icon="emergency" title={advice} message={`${title}.`} />
   ) : (
     <Banner tone={finding.severity} title={`${title}.`} message={advice} />
   );

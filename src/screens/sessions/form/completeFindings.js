@@ -1,3 +1,4 @@
+import { appendAbnormalValues } from '../../../domain/abnormalValues';
 import { findValueErrors } from '../../../domain/validation/sessionRules';
 import { findFieldSchema } from '../../../hooks/formValidation';
 import { getFieldGroup } from '../../../services/records/fieldChanges';
@@ -30,12 +31,13 @@ export function listCompleteFindings(
   { schema, focusedField, listFindings, findErrors = findValueErrors },
 ) {
   const validValues = selectValidValues(values, schema, findErrors);
-  const findings = listFindings(validValues);
+  const listAllFindings = (reading) => appendAbnormalValues(listFindings(reading), reading);
+  const findings = listAllFindings(validValues);
   const focusedValue = validValues[focusedField];
   if (!Number.isInteger(focusedValue) || findFieldSchema(schema, [focusedField]).isInt) {
     return findings;
   }
   const extendedValues = { ...validValues, [focusedField]: focusedValue + LARGEST_TYPED_FRACTION };
-  const stableCodes = listFindings(extendedValues).map(({ code }) => code);
+  const stableCodes = listAllFindings(extendedValues).map(({ code }) => code);
   return findings.filter(({ code }) => stableCodes.includes(code));
 }
