@@ -11,9 +11,12 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from purnama.database import create_database_engine, create_session_factory
-from purnama.errors import ErrorBody, register_error_handlers
+from purnama.error_handlers import register_error_handlers
+from purnama.errors import ErrorBody
 from purnama.messaging.broker import create_celery_app
-from purnama.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from purnama.middleware.body_limit import BodyLimitMiddleware
+from purnama.middleware.no_store import NoStoreMiddleware
+from purnama.middleware.request_log import RequestLogMiddleware
 from purnama.realtime.server import mount_socket_server
 from purnama.routers import ROUTERS
 from purnama.settings import Settings
@@ -44,6 +47,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     app.add_middleware(
         CORSMiddleware,

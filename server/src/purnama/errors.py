@@ -4,14 +4,6 @@ from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
 
-import structlog
-from fastapi import FastAPI, Request
-from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from starlette.exceptions import HTTPException
-
 from purnama.schemas import ApiModel
 
 FIELD_CODE_BY_PYDANTIC_TYPE = {
@@ -21,8 +13,6 @@ FIELD_CODE_BY_PYDANTIC_TYPE = {
     "greater_than_equal": "out_of_range",
     "less_than_equal": "out_of_range",
 }
-
-logger = structlog.get_logger(__name__)
 
 
 class FieldError(ApiModel):
@@ -101,10 +91,6 @@ class ServiceUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
 
 
-def build_error_response(error: ApiError) -> JSONResponse:
-    return JSONResponse(error.body.model_dump(), error.status, error.headers)
-
-
 def build_field_error(location: Sequence[str | int], detail: Mapping[str, Any]) -> FieldError:
     """Convert a Pydantic error. Its `input` is omitted because it may hold patient data."""
     return FieldError(
@@ -112,37 +98,3 @@ def build_field_error(location: Sequence[str | int], detail: Mapping[str, Any]) 
         code=FIELD_CODE_BY_PYDANTIC_TYPE.get(detail["type"], detail["type"]),
         message=detail["msg"],
     )
-
-
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error)
-
-    @app.exception_handler(RequestValidationError)
-    async def handle_invalid_request(
-        request: Request, error: RequestValidationError
-    ) -> JSONResponse:
-        # loc[0] is the request part: "body", "query" or "path".
-        errors = [build_field_error(detail["loc"][1:], detail) for detail in error.errors()]
-        return build_error_response(InvalidFieldsError(*errors))
-
-    @app.exception_handler(HTTPException)
-    async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
-        # The name of status 413 differs between Python versions.
-        if error.status_code == PayloadTooLargeError.status:
-            return build_error_response(PayloadTooLargeError("payload_too_large", error.detail))
-        code = HTTPStatus(error.status_code).name.lower()
-        body = ErrorBody(code=code, message=error.detail, errors=[])
-        return JSONResponse(body.model_dump(), error.status_code, error.headers)
-
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
-        logger.error("database_unavailable", exc_info=error)
-        return build_error_response(
-            ServiceUnavailableError(
-                "service_unavailable", "the database is unavailable", headers={"Retry-After": "5"}
-            )
-        )

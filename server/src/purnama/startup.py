@@ -21,6 +21,7 @@ from purnama.database import (
 )
 from purnama.messaging.broker import create_broker_tables, create_celery_app
 from purnama.migrations.runner import build_alembic_config, migrate_database
+from purnama.realtime.client_manager import attach_client_manager
 from purnama.settings import DatabaseSettings
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -70,6 +71,7 @@ async def open_command_transaction(settings: DatabaseSettings) -> AsyncIterator[
     """Give a command the same transaction that a request has."""
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine, create_celery_app(settings))
+    attach_client_manager(session_factory, settings.redis_url)
     try:
         async with begin_transaction(session_factory) as db:
             yield db

@@ -1,10 +1,12 @@
 """The Celery worker: message delivery and periodic maintenance."""
 
 from datetime import UTC, datetime, timedelta
+from threading import Thread
 from uuid import UUID
 
 import structlog
 from celery import Celery
+from celery.beat import Scheduler, Service
 from sqlalchemy import delete, inspect, select, text
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -71,8 +73,6 @@ def create_worker_app(settings: Settings, gateways: Gateways) -> Celery:
             "republish": {"task": republish_outbox.name, "schedule": REPUBLISH_INTERVAL},
             "purge": {"task": purge_expired_rows.name, "schedule": PURGE_INTERVAL},
         },
-        # Both tasks are idempotent, so the schedule needs no state file and no single instance.
-        beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
@@ -81,7 +81,9 @@ def create_worker_app(settings: Settings, gateways: Gateways) -> Celery:
 
 
 def run_worker(settings: Settings, gateways: Gateways, *, has_beat: bool = True) -> None:
-    arguments = ["--quiet", "worker", "--pool=threads", "--concurrency=4"]
+    celery = create_worker_app(settings, gateways)
     if has_beat:
-        arguments.append("--beat")
-    create_worker_app(settings, gateways).worker_main(arguments)
+        # A daemon thread ends with the worker. The process that `--beat` forks survives a kill.
+        # Both tasks are idempotent, so the schedule needs no state file and no single instance.
+        Thread(target=Service(celery, scheduler_cls=Scheduler).start, daemon=True).start()
+    celery.worker_main(["--quiet", "worker", "--pool=threads", "--concurrency=4"])

@@ -14,30 +14,30 @@ async def phone(create_user):
 
 
 @pytest.fixture
-async def started(auth, phone):
+async def code_response(auth, phone):
     return await auth.request_code(phone)
 
 
 @pytest.fixture
-async def code(started, inbox, phone):
+async def code(code_response, inbox, phone):
     return await inbox.read_code(phone)
 
 
-async def test_correct_code_signs_in(auth, phone, started, code):
-    response = await auth.verify_code(started, code)
+async def test_correct_code_signs_in(auth, phone, code_response, code):
+    response = await auth.verify_code(code_response, code)
 
     assert response.json()["account"]["user"]["phone"] == phone
 
 
 @pytest.mark.parametrize("prefix", ["0", "62", "+62 ", "(+62) ", "+62 0", " 0"])
 async def test_phone_in_any_usual_notation_reaches_the_account(auth, inbox, phone, prefix):
-    started = await auth.request_code(f"{prefix}{phone[3:6]}-{phone[6:]}")
+    code_response = await auth.request_code(f"{prefix}{phone[3:6]}-{phone[6:]}")
 
-    assert (await auth.verify_code(started, await inbox.read_code(phone))).status_code == 200
+    assert (await auth.verify_code(code_response, await inbox.read_code(phone))).status_code == 200
 
 
-async def test_code_with_spaces_is_accepted(auth, started, code):
-    assert (await auth.verify_code(started, f" {code[:3]} {code[3:]}")).status_code == 200
+async def test_code_with_spaces_is_accepted(auth, code_response, code):
+    assert (await auth.verify_code(code_response, f" {code[:3]} {code[3:]}")).status_code == 200
 
 
 async def test_code_is_sent_in_the_language_of_the_account(inbox, phone, code):
@@ -46,29 +46,29 @@ async def test_code_is_sent_in_the_language_of_the_account(inbox, phone, code):
     assert text.startswith(f"Your Purnama code is {code}.")
 
 
-async def test_code_is_single_use(auth, started, code):
-    responses = await asyncio.gather(*(auth.verify_code(started, code) for _ in range(2)))
+async def test_code_is_single_use(auth, code_response, code):
+    responses = await asyncio.gather(*(auth.verify_code(code_response, code) for _ in range(2)))
 
     assert {get_error(response) for response in responses} == {(200, None), (400, "code_expired")}
 
 
-async def test_code_expires_after_10_minutes(auth, started, code, advance_clock):
+async def test_code_expires_after_10_minutes(auth, code_response, code, advance_clock):
     advance_clock(minutes=10)
 
-    assert get_error(await auth.verify_code(started, code)) == (400, "code_expired")
+    assert get_error(await auth.verify_code(code_response, code)) == (400, "code_expired")
 
 
-async def test_code_is_accepted_after_4_incorrect_attempts(auth, started, code):
+async def test_code_is_accepted_after_4_incorrect_attempts(auth, code_response, code):
     for _ in range(4):
-        await auth.verify_code(started, INCORRECT_CODE)
+        await auth.verify_code(code_response, INCORRECT_CODE)
 
-    assert (await auth.verify_code(started, code)).status_code == 200
+    assert (await auth.verify_code(code_response, code)).status_code == 200
 
 
-async def test_code_is_exhausted_after_5_parallel_incorrect_attempts(auth, started, code):
-    await asyncio.gather(*(auth.verify_code(started, INCORRECT_CODE) for _ in range(5)))
+async def test_code_is_exhausted_after_5_parallel_incorrect_attempts(auth, code_response, code):
+    await asyncio.gather(*(auth.verify_code(code_response, INCORRECT_CODE) for _ in range(5)))
 
-    assert get_error(await auth.verify_code(started, code)) == (400, "code_exhausted")
+    assert get_error(await auth.verify_code(code_response, code)) == (400, "code_exhausted")
 
 
 async def test_parallel_requests_send_one_code(auth, phone):

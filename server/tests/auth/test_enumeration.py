@@ -36,11 +36,11 @@ async def test_code_flow_does_not_reveal_the_account(
     client, auth, inbox, create_user, path, field, body, verify_options
 ):
     async def run_flow(destination):
-        started = await client.post(path, json=body | {field: destination})
+        code_response = await client.post(path, json=body | {field: destination})
         resent = await client.post(path, json=body | {field: destination})
         await inbox.read_texts(destination)
-        attempts = [await auth.verify_code(started, "0", **verify_options) for _ in range(6)]
-        return [summarize_response(response) for response in (started, resent, *attempts)]
+        attempts = [await auth.verify_code(code_response, "0", **verify_options) for _ in range(6)]
+        return [summarize_response(response) for response in (code_response, resent, *attempts)]
 
     known, unknown = CREATE_DESTINATION[field](), CREATE_DESTINATION[field]()
     await create_user(**{"email": None, field: known})

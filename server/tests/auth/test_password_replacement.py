@@ -10,10 +10,10 @@ NEW_PASSWORD = "bulan sabit"
 @pytest.fixture
 def reset_password(client, auth, inbox, manager):
     async def run_reset():
-        started = await client.post("/auth/password-reset", json={"email": manager.email})
+        code_response = await client.post("/auth/password-reset", json={"email": manager.email})
         code = await inbox.read_code(manager.email)
         path = "/auth/password-reset/confirm"
-        return await auth.verify_code(started, code, path, newPassword=NEW_PASSWORD)
+        return await auth.verify_code(code_response, code, path, newPassword=NEW_PASSWORD)
 
     return run_reset
 
@@ -92,8 +92,8 @@ async def test_reset_lifts_the_account_limit(auth, manager, reset_password):
 
 
 async def test_reset_code_is_not_a_sign_in_code(client, auth, inbox, manager):
-    started = await client.post("/auth/password-reset", json={"email": manager.email})
+    code_response = await client.post("/auth/password-reset", json={"email": manager.email})
 
-    response = await auth.verify_code(started, await inbox.read_code(manager.email))
+    response = await auth.verify_code(code_response, await inbox.read_code(manager.email))
 
     assert get_error(response) == (400, "code_expired")

@@ -13,14 +13,14 @@ async def test_email_is_matched_without_case_or_surrounding_spaces(auth, manager
 @pytest.mark.parametrize("password", ["with\x00nul character", "🌕" * 128])
 async def test_password_that_plain_bcrypt_refuses_signs_in(auth, password):
     email = create_email()
-    await auth.register(email=email, password=password)
+    await auth.register_account(email=email, password=password)
 
     assert (await auth.sign_in(email, password)).status_code == 200
 
 
 async def test_password_differing_after_72_bytes_is_incorrect(auth):
     email = create_email()
-    await auth.register(email=email, password="x" * 72 + "a")
+    await auth.register_account(email=email, password="x" * 72 + "a")
 
     assert get_error(await auth.sign_in(email, "x" * 72 + "b")) == (401, "invalid_credentials")
 

@@ -6,7 +6,7 @@ from tests.support.auth_flows import get_error, get_field_codes
 
 async def test_verified_email_registration_can_sign_in(auth):
     email = create_email()
-    await auth.register(email=email)
+    await auth.register_account(email=email)
 
     response = await auth.sign_in(email)
 
@@ -21,7 +21,7 @@ async def test_unverified_registration_cannot_sign_in(auth):
 
 
 async def test_phone_registration_creates_a_managing_midwife_without_a_password(auth):
-    user = (await auth.register(phone=create_phone())).json()["account"]["user"]
+    user = (await auth.register_account(phone=create_phone())).json()["account"]["user"]
 
     assert (user["role"], user["canManageFacility"], user["hasPassword"]) == (
         "midwife",
@@ -31,20 +31,20 @@ async def test_phone_registration_creates_a_managing_midwife_without_a_password(
 
 
 async def test_registration_creates_a_facility_in_the_given_time_zone(auth):
-    response = await auth.register(phone=create_phone(), timeZone="Asia/Jayapura")
+    response = await auth.register_account(phone=create_phone(), timeZone="Asia/Jayapura")
 
     facility = response.json()["account"]["facility"]
     assert (facility["name"], facility["timeZone"]) == ("PMB Dewi", "Asia/Jayapura")
 
 
 async def test_an_existing_facility_name_does_not_join_that_facility(auth, manager):
-    response = await auth.register(email=create_email(), facilityName="PMB Melati")
+    response = await auth.register_account(email=create_email(), facilityName="PMB Melati")
 
     assert response.json()["account"]["facility"]["id"] != str(manager.facility_id)
 
 
 async def test_str_number_is_stored_without_separators(auth):
-    response = await auth.register(phone=create_phone(), strNumber=" ab 14.02-5/2 ")
+    response = await auth.register_account(phone=create_phone(), strNumber=" ab 14.02-5/2 ")
 
     assert response.json()["account"]["user"]["strNumber"] == "AB140252"
 
@@ -102,7 +102,7 @@ async def test_earlier_registration_cannot_overwrite_the_account(auth, inbox, ad
     earlier_request = await auth.start_registration(email=email)
     earlier_code = await inbox.read_code(email)
     advance_clock(seconds=61)
-    await auth.register(email=email)
+    await auth.register_account(email=email)
 
     response = await auth.verify_code(earlier_request, earlier_code)
 

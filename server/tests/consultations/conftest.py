@@ -14,12 +14,6 @@ def midwife(phone):
 
 
 @pytest.fixture
-async def other_midwife(create_sync_client):
-    """A midwife of another facility."""
-    return await create_sync_client()
-
-
-@pytest.fixture
 async def obstetrician(create_sync_client):
     return await create_sync_client(role="obstetrician", name="dr. Maya")
 

@@ -1,7 +1,13 @@
 import asyncio
 
 from tests.support.auth_flows import get_error
-from tests.support.ctg import fetch_consultation, fetch_json, send_action, send_message
+from tests.support.ctg import (
+    fetch_consultation,
+    fetch_json,
+    list_audit_actions,
+    send_action,
+    send_message,
+)
 from tests.support.records import create_id, list_errors
 
 
@@ -105,3 +111,10 @@ async def test_read_mark_does_not_cover_future_messages(
     await send_message(obstetrician, claimed_consultation)
 
     assert await get_unread_count(midwife) == 1
+
+
+async def test_message_is_audited(session_factory, second_phone, consultation):
+    await send_message(second_phone, consultation)
+
+    actions = await list_audit_actions(session_factory, second_phone, consultation["id"])
+    assert actions == ["consultation.message"]

@@ -43,3 +43,14 @@ async def test_answer_notifies_the_midwife_once_despite_a_retry(
     await send_action(obstetrician, answered_consultation, "answer", ANSWER)
 
     assert await list_notices(midwife) == [CONSULTATION_ANSWERED["id"].text]
+
+
+async def test_answer_notifies_the_successor_of_a_removed_midwife(
+    midwife, second_phone, admin, obstetrician, claimed_consultation, list_notices
+):
+    path = f"/facility/members/{midwife.user.id}"
+    await admin.send_request("DELETE", path, successorId=str(second_phone.user.id))
+
+    await send_action(obstetrician, claimed_consultation, "answer", ANSWER)
+
+    assert await list_notices(second_phone) == [CONSULTATION_ANSWERED["id"].text]

@@ -13,6 +13,7 @@ from tests.support.records import ADMITTED_AT, build_anc, build_inc, build_obser
 
 FIRST_ANC_AT = "2026-11-04T02:00:00.000Z"
 SECOND_ANC_AT = "2026-12-04T02:00:00.000Z"
+RECENT_ADMISSION_AT = "2027-01-08T18:00:00.000Z"
 OBSERVED_AT = "2027-01-02T17:00:00.000Z"
 
 
@@ -79,6 +80,27 @@ async def test_labour_holds_the_latest_dilation_and_liquor(summarize_sessions, p
 
 async def test_admission_that_was_not_labour_gives_no_labour(summarize_sessions, pregnancy):
     summary = await summarize_sessions(build_inc(pregnancy["id"], disposition="not_in_labour"))
+
+    assert summary["labour"] is None
+
+
+async def test_woman_referred_hours_before_the_trace_is_in_labour(summarize_sessions, pregnancy):
+    labour = build_inc(pregnancy["id"], RECENT_ADMISSION_AT, disposition="referred")
+
+    assert (await summarize_sessions(labour))["labour"]["isReferred"]
+
+
+async def test_referral_days_before_the_trace_gives_no_labour(summarize_sessions, pregnancy):
+    summary = await summarize_sessions(build_inc(pregnancy["id"], disposition="referred"))
+
+    assert summary["labour"] is None
+
+
+async def test_later_admission_without_labour_ends_a_referred_labour(summarize_sessions, pregnancy):
+    summary = await summarize_sessions(
+        build_inc(pregnancy["id"], RECENT_ADMISSION_AT, disposition="referred"),
+        build_inc(pregnancy["id"], "2027-01-09T01:00:00.000Z", disposition="not_in_labour"),
+    )
 
     assert summary["labour"] is None
 

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.accounts import create_email, create_phone
-from tests.support.auth_flows import get_error, get_field_codes
+from tests.support.auth_flows import build_bearer_headers, get_error, get_field_codes
+from tests.support.ctg import list_ids, upload_ctg
 
 INVALID_INVITATION = {"invitationCode": "invalid_invitation"}
 
@@ -38,7 +39,7 @@ async def test_invitation_names_the_facility(inbox, phone, invitation):
 
 
 async def test_invited_midwife_joins_without_management(auth, manager, phone, code):
-    response = await auth.register(
+    response = await auth.register_account(
         phone=phone, invitationCode=code, facilityName=None, practiceType=None
     )
 
@@ -50,7 +51,7 @@ async def test_invited_admin_manages_the_facility(auth, invite_member, inbox, ph
     await invite_member("admin", phone=phone)
     code = await inbox.read_code(phone)
 
-    response = await auth.register(phone=phone, invitationCode=code, strNumber=None)
+    response = await auth.register_account(phone=phone, invitationCode=code, strNumber=None)
 
     user = response.json()["account"]["user"]
     assert (user["role"], user["canManageFacility"]) == ("admin", True)
@@ -59,11 +60,11 @@ async def test_invited_admin_manages_the_facility(auth, invite_member, inbox, ph
 async def test_code_in_lower_case_with_a_separator_is_accepted(auth, phone, code):
     typed_code = f"{code[:4]}-{code[4:]} ".lower()
 
-    assert (await auth.register(phone=phone, invitationCode=typed_code)).status_code == 200
+    assert (await auth.register_account(phone=phone, invitationCode=typed_code)).status_code == 200
 
 
 async def test_registration_without_the_code_does_not_join(auth, manager, phone, code):
-    response = await auth.register(phone=phone)
+    response = await auth.register_account(phone=phone)
 
     assert response.json()["account"]["facility"]["id"] != str(manager.facility_id)
 
@@ -75,7 +76,7 @@ async def test_code_is_bound_to_its_destination(auth, code):
 
 
 async def test_code_is_single_use(auth, phone, code):
-    await auth.register(phone=phone, invitationCode=code)
+    await auth.register_account(phone=phone, invitationCode=code)
 
     response = await auth.start_registration(phone=phone, invitationCode=code)
 
@@ -93,10 +94,10 @@ async def test_code_expires_after_7_days(auth, phone, code, advance_clock):
 async def test_invitation_revoked_during_registration_is_refused(
     client, build_headers, auth, inbox, manager, phone, invitation, code
 ):
-    started = await auth.start_registration(phone=phone, invitationCode=code)
+    code_response = await auth.start_registration(phone=phone, invitationCode=code)
     await client.delete(f"/invitations/{invitation['id']}", headers=build_headers(manager))
 
-    response = await auth.verify_code(started, await inbox.read_code(phone))
+    response = await auth.verify_code(code_response, await inbox.read_code(phone))
 
     assert get_field_codes(response) == INVALID_INVITATION
 
@@ -160,3 +161,12 @@ async def test_midwife_with_a_patient_cannot_switch(switch_facility, create_user
     await add_patient(midwife)
 
     assert get_error(await switch_facility(midwife)) == (409, "facility_not_empty")
+
+
+async def test_unlinked_trace_moves_with_the_midwife(switch_facility, other_midwife):
+    ctg = await upload_ctg(other_midwife)
+
+    response = await switch_facility(other_midwife.user)
+
+    other_midwife.headers |= build_bearer_headers(response.json())
+    assert await list_ids(other_midwife, "/ctg") == [ctg["id"]]

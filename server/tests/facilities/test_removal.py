@@ -2,8 +2,14 @@ import asyncio
 
 import pytest
 
+from purnama.auth.models import User
+from purnama.facilities.removal import remove_facility_member
+from purnama.invitations.service import send_invitation
 from tests.support.accounts import create_email
 from tests.support.auth_flows import get_error, get_field_codes
+from tests.support.ctg import list_ids, upload_ctg
+from tests.support.locks import wait_until_blocked_or_done
+from tests.support.records import build_patient
 
 
 @pytest.fixture
@@ -145,7 +151,7 @@ async def test_sign_in_does_not_accept_an_invitation_from_another_facility(
 async def test_removed_member_who_registers_again_gets_a_new_facility(
     auth, member, removed_sign_in
 ):
-    response = await auth.register(email=member.email)
+    response = await auth.register_account(email=member.email)
 
     assert response.json()["account"]["facility"]["id"] != str(member.facility_id)
 
@@ -153,8 +159,41 @@ async def test_removed_member_who_registers_again_gets_a_new_facility(
 async def test_former_member_stays_listed_after_she_moves(
     client, build_headers, auth, manager, member, removed_sign_in
 ):
-    await auth.register(email=member.email)
+    await auth.register_account(email=member.email)
 
     row = (await client.get("/facility/members", headers=build_headers(manager))).json()[-1]
 
     assert (row["id"], row["name"], row["isActive"]) == (str(member.id), "Ratna", False)
+
+
+async def test_invitation_that_predates_the_removal_does_not_reinstate_her(
+    auth, session_factory, member, remove_member
+):
+    async with session_factory.begin() as db:
+        await send_invitation(db, member.facility_id, "midwife", member.email, "id")
+
+    await remove_member(member)
+
+    assert get_error(await auth.sign_in(member.email)) == (401, "access_removed")
+
+
+async def test_unlinked_trace_of_a_removed_member_is_shared_with_the_facility(
+    phone, second_phone, admin, remove_member
+):
+    ctg = await upload_ctg(phone)
+
+    await remove_member(phone.user, successor=second_phone.user, actor=admin.user)
+
+    assert await list_ids(second_phone, "/ctg") == [ctg["id"]]
+
+
+async def test_write_that_waited_for_the_removal_is_refused(
+    session_factory, phone, second_phone, admin
+):
+    async with session_factory.begin() as db:
+        actor = await db.get_one(User, admin.user.id)
+        await remove_facility_member(db, actor, phone.user.id, second_phone.user.id)
+        write = asyncio.create_task(phone.send_request("POST", "/patients", build_patient()))
+        await wait_until_blocked_or_done(session_factory, write)
+
+    assert get_error(await write) == (401, "invalid_token")

@@ -5,7 +5,7 @@ from sqlalchemy import text
 
 from purnama.database import CELERY_KEY, begin_transaction
 from purnama.messaging.gateways import RecipientRejectedError
-from purnama.messaging.outbox import send_notice
+from purnama.messaging.outbox import queue_notice
 from purnama.messaging.templates import MessageText
 from tests.support.accounts import create_phone
 
@@ -16,7 +16,7 @@ NOTICE = {"id": MessageText("Kabar", "Ada jawaban"), "en": MessageText("News", "
 def commit_notice(session_factory):
     async def send_in_transaction(user):
         async with begin_transaction(session_factory) as db:
-            await send_notice(db, user.id, NOTICE)
+            queue_notice(db, user, NOTICE)
 
     return send_in_transaction
 
@@ -40,7 +40,7 @@ async def test_notice_is_not_sent_to_an_inactive_user(create_user, commit_notice
 async def test_notice_of_a_failed_transaction_is_not_sent(session_factory, manager, inbox):
     with pytest.raises(RuntimeError):
         async with begin_transaction(session_factory) as db:
-            await send_notice(db, manager.id, NOTICE)
+            queue_notice(db, manager, NOTICE)
             raise RuntimeError
 
     assert await inbox.read_texts(manager.email) == []
@@ -78,7 +78,7 @@ async def test_registration_succeeds_during_a_broker_outage(auth, session_factor
     celery = session_factory.kw["info"][CELERY_KEY]
     monkeypatch.setattr(celery, "send_task", Mock(side_effect=ConnectionError))
 
-    assert (await auth.register(phone=create_phone())).status_code == 200
+    assert (await auth.register_account(phone=create_phone())).status_code == 200
 
 
 @pytest.mark.parametrize("table_name", ["verifications", "outbox_messages", "kombu_message"])

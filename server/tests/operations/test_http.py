@@ -5,7 +5,7 @@ from fastapi import FastAPI, Request
 from fastapi.middleware import Middleware
 
 from purnama.app import create_app
-from purnama.middleware import MEGABYTE, BodyLimitMiddleware
+from purnama.middleware.body_limit import MEGABYTE, BodyLimitMiddleware
 from tests.support.application import create_client
 from tests.support.auth_flows import get_error
 from tests.support.database import build_database_url
@@ -99,3 +99,7 @@ async def test_no_origin_is_allowed_by_default(client):
     response = await client.get("/health", headers={"Origin": "http://localhost:8082"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+async def test_response_forbids_caching(phone):
+    assert (await phone.send_request("GET", "/sync")).headers["Cache-Control"] == "no-store"

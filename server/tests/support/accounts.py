@@ -1,3 +1,4 @@
+from functools import partial
 from itertools import count
 from uuid import uuid4
 
@@ -20,29 +21,33 @@ def create_phone():
     return f"+{next(PHONE_SEQUENCE)}"
 
 
+async def insert_user(session_factory, role="midwife", facility_id=None, **overrides):
+    """A midwife or admin gets a new facility unless `facility_id` is given."""
+    async with session_factory.begin() as db:
+        if facility_id is None and role != "obstetrician":
+            facility = Facility(name="PMB Melati", type="pmb", time_zone="Asia/Jakarta")
+            db.add(facility)
+            await db.flush()
+            facility_id = facility.id
+        columns = {"name": "Ayu Lestari", "email": create_email(), **overrides}
+        columns.setdefault("can_manage_facility", role == "admin")
+        user = User(role=role, facility_id=facility_id, **columns)
+        db.add(user)
+    return user
+
+
+def build_user_headers(settings, user):
+    return {"Authorization": f"Bearer {create_access_token(user, settings)}"}
+
+
 @pytest.fixture
 def create_user(session_factory):
-    """Create a user. A midwife or admin gets a new facility unless `facility_id` is given."""
-
-    async def insert_user(role="midwife", facility_id=None, **overrides):
-        async with session_factory.begin() as db:
-            if facility_id is None and role != "obstetrician":
-                facility = Facility(name="PMB Melati", type="pmb", time_zone="Asia/Jakarta")
-                db.add(facility)
-                await db.flush()
-                facility_id = facility.id
-            columns = {"name": "Ayu Lestari", "email": create_email(), **overrides}
-            columns.setdefault("can_manage_facility", role == "admin")
-            user = User(role=role, facility_id=facility_id, **columns)
-            db.add(user)
-        return user
-
-    return insert_user
+    return partial(insert_user, session_factory)
 
 
 @pytest.fixture
 def build_headers(settings):
-    return lambda user: {"Authorization": f"Bearer {create_access_token(user, settings)}"}
+    return partial(build_user_headers, settings)
 
 
 @pytest.fixture

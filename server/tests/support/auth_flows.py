@@ -38,16 +38,16 @@ class AuthFlows:
         password = {"password": PASSWORD} if "email" in fields else {}
         return await self.client.post("/auth/register", json=PROFILE | password | fields)
 
-    async def register(self, **fields):
-        started = await self.start_registration(**fields)
+    async def register_account(self, **fields):
+        code_response = await self.start_registration(**fields)
         code = await self.inbox.read_code(fields.get("email") or fields["phone"])
-        return await self.verify_code(started, code)
+        return await self.verify_code(code_response, code)
 
     async def request_code(self, phone):
         return await self.client.post("/auth/code", json={"phone": phone})
 
-    async def verify_code(self, started, code, path="/auth/verify", **fields):
-        body = {"verificationId": started.json()["verificationId"], "code": code}
+    async def verify_code(self, code_response, code, path="/auth/verify", **fields):
+        body = {"verificationId": code_response.json()["verificationId"], "code": code}
         return await self.client.post(path, json=body | fields)
 
     async def sign_in(self, email, password=PASSWORD):

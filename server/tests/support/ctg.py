@@ -19,10 +19,10 @@ def encode_samples(samples):
     return json.dumps({"samples": samples}).encode()
 
 
-async def send_upload(api, content, **form):
+async def send_upload(api, content, /, **form):
     return await api.client.post(
         "/ctg",
-        headers={"Authorization": api.headers["Authorization"]},
+        headers=api.headers,
         data={"deviceSerial": "CTG-0001", "startedAt": STARTED_AT} | form,
         files={"file": ("trace.json", content)},
     )

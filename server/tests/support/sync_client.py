@@ -12,13 +12,14 @@ class SyncClient:
     def __init__(self, client, user, headers):
         self.client = client
         self.user = user
-        self.headers = headers | {"Content-Type": "application/json"}
+        self.headers = headers
 
-    async def send_request(self, method, path, body=None, **params):
+    async def send_request(self, method, path, body=None, /, **params):
         # json.dumps escapes a lone surrogate, as JSON.stringify does.
-        content = None if body is None else json.dumps(body)
+        content = body if isinstance(body, bytes | None) else json.dumps(body)
+        headers = self.headers | {"Content-Type": "application/json"}
         return await self.client.request(
-            method, path, content=content, params=params, headers=self.headers
+            method, path, content=content, params=params, headers=headers
         )
 
     async def upload_batch(self, *operations):
@@ -78,6 +79,17 @@ async def phone(create_sync_client):
 async def second_phone(create_sync_client, phone):
     """The client of another midwife of the same facility."""
     return await create_sync_client(facility_id=phone.user.facility_id)
+
+
+@pytest.fixture
+async def other_midwife(create_sync_client):
+    """The client of a midwife of another facility."""
+    return await create_sync_client()
+
+
+@pytest.fixture
+async def admin(create_sync_client, phone):
+    return await create_sync_client(role="admin", facility_id=phone.user.facility_id)
 
 
 @pytest.fixture

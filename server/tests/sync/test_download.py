@@ -2,7 +2,7 @@ import asyncio
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import delete, select, text, update
+from sqlalchemy import delete, select, update
 
 from purnama.audit.models import AuditEvent
 from purnama.facilities.models import Facility
@@ -13,20 +13,8 @@ from purnama.records.schemas import CtgConclusionContent
 from purnama.records.service import create_record
 from purnama.sync.epoch import rotate_epoch
 from purnama.sync.models import AppliedOperation
+from tests.support.locks import wait_until_blocked_or_done
 from tests.support.records import NOW, build_create, build_patient
-
-COUNT_LOCK_WAITERS = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_until_blocked_or_done(session_factory, task):
-    async with asyncio.timeout(10):
-        while not task.done():
-            async with session_factory() as db:
-                if await db.scalar(COUNT_LOCK_WAITERS):
-                    return
 
 
 async def restore_backup(session_factory, lost_record):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.mutations import MALFORMED_VALUES, list_mutations
 from tests.support.records import (
     build_anc,
     build_create,
@@ -14,18 +15,6 @@ from tests.support.records import (
     get_observation_path,
     list_errors,
 )
-
-MALFORMED_VALUES = ["\x00", "\ud83d", [{}], {"\ud83d": 1}, {"\x00": 1}, 10**400, float("nan"), None]
-
-
-def list_mutations(document, replacement):
-    """Yield a copy of `document` for each of its nodes, with that node replaced."""
-    yield replacement
-    if isinstance(document, dict):
-        for key, value in document.items():
-            yield from (document | {key: item} for item in list_mutations(value, replacement))
-    elif isinstance(document, list):
-        yield from ([item, *document[1:]] for item in list_mutations(document[0], replacement))
 
 
 @pytest.mark.parametrize(

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.audit.service import record_audit_event
 from purnama.auth.destinations import find_user
+from purnama.consultations.claims import end_claims
 from purnama.errors import ConflictError, NotFoundError
 from purnama.facilities.membership import deactivate_user
 from purnama.invitations.models import Invitation
@@ -26,6 +27,7 @@ async def deactivate_obstetrician(db: AsyncSession, destination: str) -> None:
     user = await find_user(db, destination)
     if user and user.role == "obstetrician":
         deactivate_user(db, user)
+        await end_claims(db, user)
         record_audit_event(db, "obstetrician.deactivate", None, user.id)
     elif invitation_id:
         record_audit_event(db, "invitation.revoke", None, invitation_id)

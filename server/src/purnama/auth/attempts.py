@@ -61,7 +61,7 @@ class Attempt:
         await lock_subject(self.context.db, self.destination)
         await check_rate_limits(self.context.db, self.account_limit, self.address_limit)
 
-    async def fail_with(self, error: ApiError) -> NoReturn:
+    async def raise_failure(self, error: ApiError) -> NoReturn:
         """Commit the failure first, because raising `error` rolls the request back."""
         db = self.context.db
         increment_rate_limits(db, self.account_limit, self.address_limit)

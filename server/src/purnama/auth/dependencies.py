@@ -35,6 +35,7 @@ def require_role(*roles: str) -> Callable[[User], Awaitable[User]]:
 CurrentMidwife = Annotated[User, Depends(require_role("midwife"))]
 CurrentMember = Annotated[User, Depends(require_role("midwife", "admin"))]
 CurrentObstetrician = Annotated[User, Depends(require_role("obstetrician"))]
+CurrentClinician = Annotated[User, Depends(require_role("midwife", "obstetrician"))]
 
 
 async def get_current_manager(user: CurrentMember) -> User:

@@ -56,7 +56,7 @@ async def check_password(
     user = await find_user(context.db, destination)
     password_hash = user.password_hash if user else None
     if not await asyncio.to_thread(verify_secret, password, password_hash, context.settings):
-        await attempt.fail_with(error)
+        await attempt.raise_failure(error)
 
 
 async def replace_password(context: AuthContext, user: User, password: str) -> SignInResponse:

@@ -89,7 +89,7 @@ async def consume_verification(
     code_hash = verification.code_hash
     if not await asyncio.to_thread(verify_secret, request.code, code_hash, context.settings):
         verification.attempt_count += 1
-        await attempt.fail_with(build_attempt_error(verification))
+        await attempt.raise_failure(build_attempt_error(verification))
     await context.db.delete(verification)
     return verification
 

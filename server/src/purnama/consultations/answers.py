@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from purnama.audit.service import record_audit_event
 from purnama.auth.models import User
 from purnama.consultations.models import Consultation
-from purnama.consultations.notifications import announce_event, notify_midwife
+from purnama.consultations.notifications import emit_consultation_event, notify_midwife
 from purnama.consultations.read_marks import advance_sequence
 from purnama.consultations.schemas import ConsultationAnswer
 from purnama.consultations.status import require_status, set_status
@@ -43,16 +43,16 @@ async def answer_consultation(
     await save_conclusion_record(db, obstetrician, consultation)
     await advance_sequence(db, obstetrician, consultation)
     record_audit_event(db, "consultation.answer", obstetrician, consultation.id)
-    await announce_event(db, "consult:answered", consultation)
+    await emit_consultation_event(db, "consult:answered", consultation)
     await notify_midwife(db, consultation)
 
 
 async def close_consultation(
-    db: AsyncSession, obstetrician: User, consultation: Consultation
+    db: AsyncSession, actor: User | None, consultation: Consultation
 ) -> None:
     if consultation.status == "closed":
         return
     require_status(consultation, "answered")
     set_status(consultation, "closed")
-    record_audit_event(db, "consultation.close", obstetrician, consultation.id)
-    await announce_event(db, "consult:closed", consultation)
+    record_audit_event(db, "consultation.close", actor, consultation.id)
+    await emit_consultation_event(db, "consult:closed", consultation)

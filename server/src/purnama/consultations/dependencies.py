@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import Depends
 
+from purnama.auth.dependencies import CurrentClinician
 from purnama.consultations.models import Consultation
 from purnama.consultations.queries import get_consultation
-from purnama.ctg.dependencies import CurrentClinician
 from purnama.database import Database
 
 

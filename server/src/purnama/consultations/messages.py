@@ -2,9 +2,10 @@ from datetime import UTC, datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from purnama.audit.service import record_audit_event
 from purnama.auth.models import User
 from purnama.consultations.models import Consultation, Message
-from purnama.consultations.notifications import announce_event
+from purnama.consultations.notifications import emit_consultation_event
 from purnama.consultations.read_marks import advance_sequence
 from purnama.consultations.schemas import MessageRequest
 from purnama.consultations.status import CLAIM_IDLE_TIMEOUT, require_status
@@ -37,4 +38,5 @@ async def send_message(
             sent_at=now,
         )
     )
-    await announce_event(db, "message:new", consultation)
+    record_audit_event(db, "consultation.message", sender, consultation.id)
+    await emit_consultation_event(db, "message:new", consultation)

@@ -6,10 +6,11 @@ from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from purnama.auth.models import User
-from purnama.consultations.schemas import Conclusion, ConsultationStatus
+from purnama.consultations.schemas import ConsultationStatus
 from purnama.ctg.models import CtgSession
 from purnama.database import Base
 from purnama.records.models import Record
+from purnama.records.schemas import Conclusion
 
 
 class Consultation(Base):

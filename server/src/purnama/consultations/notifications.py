@@ -1,11 +1,13 @@
 """Who learns of a change, by socket event and by SMS or e-mail. Neither holds patient data."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.auth.models import User
 from purnama.consultations.models import Consultation
-from purnama.messaging.outbox import send_notice
+from purnama.messaging.outbox import queue_notice
 from purnama.messaging.templates import MessageText
 from purnama.realtime.events import EventName, emit_after_commit
 
@@ -31,7 +33,7 @@ CONSULTATION_ANSWERED = {
 }
 
 
-async def announce_event(
+async def emit_consultation_event(
     db: AsyncSession, event: EventName, consultation: Consultation, *, changes_queue: bool = False
 ) -> None:
     """Emit to the facility's midwives and the claimant. `changes_queue` adds all obstetricians."""
@@ -43,12 +45,16 @@ async def announce_event(
     await emit_after_commit(db, event, payload, midwives | obstetricians)
 
 
-async def notify_obstetricians(db: AsyncSession, sender: User) -> None:
-    query = select(User).where(User.role == "obstetrician", User.id != sender.id)
-    for obstetrician in await db.scalars(query):
-        await send_notice(db, obstetrician.id, CONSULTATION_WAITING)
+async def notify_obstetricians(db: AsyncSession, excluded_id: UUID | None = None) -> None:
+    for user in await db.scalars(select(User).filter_by(role="obstetrician")):
+        if user.id != excluded_id:
+            queue_notice(db, user, CONSULTATION_WAITING)
 
 
 async def notify_midwife(db: AsyncSession, consultation: Consultation) -> None:
-    if consultation.midwife.facility_id == consultation.facility_id:
-        await send_notice(db, consultation.midwife_id, CONSULTATION_ANSWERED)
+    """Notify the midwife who asked or, once she has left the facility, the patient's owner."""
+    for user_id in (consultation.midwife_id, consultation.patient.owner_id):
+        user = await db.get_one(User, user_id)
+        if user.is_active and user.facility_id == consultation.facility_id:
+            queue_notice(db, user, CONSULTATION_ANSWERED)
+            return

@@ -8,7 +8,7 @@ from purnama.audit.service import record_audit_event
 from purnama.auth.models import User
 from purnama.consultations.answers import save_conclusion_record
 from purnama.consultations.models import Consultation
-from purnama.consultations.notifications import announce_event, notify_obstetricians
+from purnama.consultations.notifications import emit_consultation_event, notify_obstetricians
 from purnama.consultations.schemas import ConsultationRequest
 from purnama.consultations.status import set_status
 from purnama.consultations.summary import build_midwife_contact, build_summary
@@ -54,8 +54,8 @@ async def request_consultation(
     db.add(consultation)
     ctg.consultation_id = consultation.id
     record_audit_event(db, "consultation.request", midwife, consultation.id)
-    await announce_event(db, "consult:new", consultation, changes_queue=True)
-    await notify_obstetricians(db, midwife)
+    await emit_consultation_event(db, "consult:new", consultation, changes_queue=True)
+    await notify_obstetricians(db)
     return consultation
 
 
@@ -72,4 +72,4 @@ async def withdraw_consultation(
     if is_answered:
         await save_conclusion_record(db, midwife, consultation)
     record_audit_event(db, "consultation.withdraw", midwife, consultation.id)
-    await announce_event(db, "consult:closed", consultation, changes_queue=not is_answered)
+    await emit_consultation_event(db, "consult:closed", consultation, changes_queue=not is_answered)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from purnama.auth.dependencies import CurrentMidwife, CurrentObstetrician
+from purnama.auth.dependencies import CurrentClinician, CurrentMidwife, CurrentObstetrician
 from purnama.consultations import answers, claims, messages, queries, requests
 from purnama.consultations.dependencies import LockedConsultation
 from purnama.consultations.read_marks import save_read_mark
@@ -19,7 +19,6 @@ from purnama.consultations.schemas import (
     ReadMarkRequest,
 )
 from purnama.consultations.views import build_detail, build_list
-from purnama.ctg.dependencies import CurrentClinician
 from purnama.database import Database
 
 router = APIRouter(prefix="/consultations", tags=["consultations"])

@@ -6,10 +6,10 @@ from pydantic import Field
 from purnama.consultations.summary_schemas import ConsultationSummary
 from purnama.ctg.schemas import CtgFigures, CtgFilter
 from purnama.phone_numbers import PhoneNumber
+from purnama.records.schemas import Conclusion
 from purnama.schemas import ApiModel, FreeText, Instant
 
 ConsultationStatus = Literal["open", "claimed", "answered", "closed", "withdrawn"]
-Conclusion = Literal["reassuring", "suspicious", "pathological"]
 
 
 class ConsultationRequest(ApiModel):

@@ -1,7 +1,7 @@
 """The patient summary that goes with a consultation. It omits her NIK, phone and address."""
 
 from dataclasses import replace
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -20,6 +20,10 @@ from purnama.records.models import Record
 from purnama.risks.assessment import assess_pregnancy, load_episode
 from purnama.risks.facts import get_age_years
 from purnama.risks.readings import Measurement, get_latest_measurements
+from purnama.sessions.schemas import IncSessionContent
+
+# A referred woman is still in labour while she waits for transport, but not once she has returned.
+REFERRED_LABOUR_TIMEOUT = timedelta(hours=24)
 
 
 def select_findings(measurements: dict[str, Measurement], *fields: str) -> dict[str, Any]:
@@ -50,14 +54,17 @@ def build_latest_findings(timeline: Timeline) -> LatestFindings:
     )
 
 
-def build_labour_state(timeline: Timeline) -> LabourState | None:
-    # A woman who waits for transport after a referral is still in labour.
-    labours = [
-        labour for labour in timeline.labours if labour.fields.disposition != "not_in_labour"
-    ]
-    if not labours:
+def is_current_labour(labour: IncSessionContent, recorded_at: datetime) -> bool:
+    if labour.fields.disposition == "referred":
+        entry_times = [observation.observed_at for observation in labour.fields.observations or []]
+        return recorded_at - max(entry_times, default=labour.date) < REFERRED_LABOUR_TIMEOUT
+    return labour.fields.disposition is None
+
+
+def build_labour_state(timeline: Timeline, recorded_at: datetime) -> LabourState | None:
+    labour = max(timeline.labours, key=lambda labour: labour.date, default=None)
+    if labour is None or not is_current_labour(labour, recorded_at):
         return None
-    labour = max(labours, key=lambda labour: labour.date)
     measurements = get_latest_measurements(replace(timeline, all_sessions=[labour]))
     return LabourState(
         admitted_at=labour.date,
@@ -103,7 +110,7 @@ async def build_summary(
         para=timeline.pregnancy.para,
         abortus=timeline.pregnancy.abortus,
         ga_days=assessment.ga_days,
-        labour=build_labour_state(timeline),
+        labour=build_labour_state(timeline, recorded_at),
         is_high_risk=assessment.is_high_risk,
         risks=assessment.risks,
         danger_signs=list_danger_signs(timeline),

@@ -4,9 +4,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, File, Query
 
-from purnama.auth.dependencies import CurrentMidwife
+from purnama.auth.dependencies import CurrentClinician, CurrentMidwife
 from purnama.ctg import queries
-from purnama.ctg.dependencies import CurrentClinician
 from purnama.ctg.intake import store_upload
 from purnama.ctg.linking import link_ctg, unlink_ctg
 from purnama.ctg.schemas import CtgDetail, CtgFilter, CtgLink, CtgListItem, CtgUpload

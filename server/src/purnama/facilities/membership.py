@@ -6,18 +6,14 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.auth.models import User
-from purnama.auth.revocation import revoke_tokens
-from purnama.errors import UnauthorizedError
+from purnama.auth.revocation import reject_revoked_user, revoke_tokens
 from purnama.facilities.models import Facility, FormerMembership
 
 
 async def lock_membership(db: AsyncSession, user: User) -> Facility:
     """Lock the user's facility, and fail if her access ended while she waited for the lock."""
-    token_version = user.token_version
     facility = await db.get_one(Facility, user.facility_id, with_for_update={"key_share": True})
-    await db.refresh(user)
-    if user.token_version != token_version:
-        raise UnauthorizedError("invalid_token", "access token is revoked")
+    await reject_revoked_user(db, user)
     return facility
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.audit.service import record_audit_event
 from purnama.auth.models import User
+from purnama.ctg.ownership import share_uploaded_ctgs
 from purnama.errors import ConflictError, InvalidFieldError, NotFoundError
 from purnama.facilities.membership import deactivate_user, lock_membership
 from purnama.facilities.schemas import Member
@@ -29,10 +30,19 @@ async def remove_facility_member(
     if successor_id:
         await transfer_patients(db, manager, member.id, successor_id)
     if member.is_active:
-        deactivate_user(db, await db.get_one(User, member.id, with_for_update={"key_share": True}))
-        # A removed manager could otherwise return through an invitation to her second number.
-        await db.execute(delete(Invitation).where(Invitation.created_by == member.id))
+        user = await db.get_one(User, member.id, with_for_update={"key_share": True})
+        deactivate_user(db, user)
+        await revoke_member_invitations(db, user)
+        await share_uploaded_ctgs(db, user)
         record_audit_event(db, "member.remove", manager, member.id)
+
+
+async def revoke_member_invitations(db: AsyncSession, user: User) -> None:
+    """She could return through an invitation to her, or one that she sent to a second number."""
+    is_invitee = (Invitation.facility_id == user.facility_id) & (
+        Invitation.destination == user.destination
+    )
+    await db.execute(delete(Invitation).where(is_invitee | (Invitation.created_by == user.id)))
 
 
 def check_successor(member: Member, members: list[Member], successor_id: UUID | None) -> None:

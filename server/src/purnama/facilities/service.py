@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.audit.service import record_audit_event
 from purnama.auth.models import User
+from purnama.facilities.membership import lock_membership
 from purnama.facilities.models import Facility, FormerMembership
 from purnama.facilities.schemas import FacilityDetails, Member
 
@@ -25,7 +26,7 @@ async def list_members(db: AsyncSession, facility_id: UUID | None) -> list[Membe
 async def save_facility_details(
     db: AsyncSession, manager: User, details: FacilityDetails
 ) -> Facility:
-    facility = await db.get_one(Facility, manager.facility_id)
+    facility = await lock_membership(db, manager)
     for field_name, value in details:
         setattr(facility, field_name, value)
     record_audit_event(db, "facility.update", manager, facility.id)

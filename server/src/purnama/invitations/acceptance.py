@@ -13,6 +13,7 @@ from purnama.auth.models import User
 from purnama.auth.revocation import revoke_tokens
 from purnama.auth.schemas import SignInResponse
 from purnama.auth.sign_ins import AccessRemovedError, start_sign_in
+from purnama.ctg.ownership import move_unlinked_ctgs
 from purnama.errors import ConflictError, InvalidFieldError
 from purnama.facilities.membership import assign_membership, lock_membership
 from purnama.facilities.models import Facility
@@ -40,7 +41,7 @@ async def authenticate_invitation(context: AuthContext, destination: str, code: 
         context.db, Invitation.destination == destination, Invitation.code_hash == hash_token(code)
     )
     if invitation is None:
-        await attempt.fail_with(InvalidInvitationError())
+        await attempt.raise_failure(InvalidInvitationError())
     return invitation
 
 
@@ -77,6 +78,8 @@ async def switch_facility(context: AuthContext, midwife: User, code: str) -> Sig
     is_colleague = (User.facility_id == facility.id) & User.is_active & (User.id != midwife.id)
     if facility.last_revision > 0 or await db.scalar(select(exists().where(is_colleague))):
         raise ConflictError("facility_not_empty", "the current facility has records or members")
+    if invitation.facility_id:
+        await move_unlinked_ctgs(db, midwife, invitation.facility_id)
     await accept_invitation(db, midwife, invitation)
     revoke_tokens(db, midwife)
     return await start_sign_in(db, midwife, context.settings)

@@ -19,9 +19,8 @@ MESSAGE_LIFETIME = timedelta(hours=6)
 logger = structlog.get_logger(__name__)
 
 
-async def send_notice(db: AsyncSession, user_id: UUID, template: MessageTemplate) -> None:
+def queue_notice(db: AsyncSession, user: User, template: MessageTemplate) -> None:
     """Send `template` in the user's language to her phone or e-mail once `db` commits."""
-    user = await db.get_one(User, user_id)
     if user.is_active:
         queue_message(db, user.destination, template, user.language)
 

@@ -15,8 +15,8 @@ from purnama.visits.status import is_planned_visit
 
 async def transfer_patients(
     db: AsyncSession, actor: User, from_user_id: UUID, to_user_id: UUID
-) -> int:
-    """Move every patient and planned visit of `from_user_id`. Return the patient count."""
+) -> None:
+    """Move every patient and planned visit of `from_user_id`."""
     context = await begin_write(db, actor, actor.facility_id)
     query = SELECT_RECORDS.where(
         Record.facility_id == context.facility_id, Record.owner_id == from_user_id
@@ -24,7 +24,6 @@ async def transfer_patients(
     records = (await db.scalars(query)).all()
     patients = [record for record in records if record.record_type == "patient"]
     await assign_owner(context, [*patients, *filter(is_planned_visit, records)], to_user_id)
-    return len(patients)
 
 
 async def transfer_patient(

@@ -7,8 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.auth.models import User
 from purnama.database import run_after_commit
-
-SOCKET_SERVER_KEY = "socket_server"
+from purnama.realtime.client_manager import CLIENT_MANAGER_KEY, NAMESPACE
 
 EventName = Literal[
     "consult:new", "consult:claimed", "message:new", "consult:answered", "consult:closed"
@@ -29,7 +28,7 @@ async def emit_after_commit(
     """
     users = await db.scalars(select(User).where(User.is_active, recipients))
     rooms = [get_event_room(user) for user in users]
-    # A command-line transaction has no server, and an empty `to` would broadcast.
-    server = db.info.get(SOCKET_SERVER_KEY)
-    if server and rooms:
-        run_after_commit(db, lambda: server.emit(event, payload, to=rooms))
+    manager = db.info[CLIENT_MANAGER_KEY]
+    # An empty `to` would broadcast.
+    if rooms:
+        run_after_commit(db, lambda: manager.emit(event, payload, NAMESPACE, to=rooms))

@@ -1,28 +1,26 @@
 """The Socket.IO server. Clients only listen; every write goes through the HTTP API."""
 
 from typing import Any
-from uuid import UUID
 
 import socketio
 from fastapi import FastAPI
 
 from purnama.auth.access_tokens import authenticate_token
-from purnama.auth.revocation import add_revocation_listener
 from purnama.errors import UnauthorizedError
-from purnama.realtime.events import SOCKET_SERVER_KEY, get_event_room
+from purnama.realtime.client_manager import LocalClientManager, attach_client_manager
+from purnama.realtime.events import get_event_room
 from purnama.settings import Settings
 
 # A client sends only its handshake and heartbeats.
 MAX_PACKET_BYTES = 4096
 
 
-def create_socket_server(settings: Settings) -> socketio.AsyncServer:
+def create_socket_server(settings: Settings, manager: LocalClientManager) -> socketio.AsyncServer:
     def is_origin_allowed(origin: str | None, environ: dict[str, Any]) -> bool:
         # React Native sends the API's own origin. A TLS proxy hides its scheme.
         host = environ.get("HTTP_HOST")
         return origin in (f"https://{host}", f"http://{host}", *settings.allowed_origins)
 
-    manager = socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else None
     return socketio.AsyncServer(
         async_mode="asgi",
         client_manager=manager,
@@ -32,8 +30,9 @@ def create_socket_server(settings: Settings) -> socketio.AsyncServer:
 
 
 def mount_socket_server(app: FastAPI, settings: Settings) -> None:
-    server = create_socket_server(settings)
     session_factory = app.state.session_factory
+    manager = attach_client_manager(session_factory, settings.redis_url)
+    server = create_socket_server(settings, manager)
 
     async def authenticate_socket(socket_id: str, environ: object, auth: object = None) -> None:
         token = str(auth.get("token")) if isinstance(auth, dict) else ""
@@ -45,12 +44,5 @@ def mount_socket_server(app: FastAPI, settings: Settings) -> None:
         await server.enter_room(socket_id, str(user.id))
         await server.enter_room(socket_id, get_event_room(user))
 
-    async def disconnect_user(user_id: UUID) -> None:
-        """Close this process's sockets. `get_event_room` silences those of other processes."""
-        for socket_id, _ in list(server.manager.get_participants("/", str(user_id))):
-            await server.disconnect(socket_id)
-
     server.on("connect", authenticate_socket)
-    add_revocation_listener(session_factory, disconnect_user)
-    session_factory.kw["info"][SOCKET_SERVER_KEY] = server
     app.mount("/socket.io", socketio.ASGIApp(server, socketio_path=None))

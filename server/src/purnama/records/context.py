@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.auth.models import User
+from purnama.auth.revocation import reject_revoked_user
 from purnama.facilities.models import Facility
 
 
@@ -33,5 +34,6 @@ async def begin_write(db: AsyncSession, author: User, facility_id: UUID | None) 
     # key_share selects FOR NO KEY UPDATE, which does not block foreign key checks.
     query = select(Facility.id, Facility.time_zone).with_for_update(key_share=True)
     facility = (await db.execute(query.where(Facility.id == facility_id))).one()
+    await reject_revoked_user(db, author)
     now = datetime.now(UTC)
     return WriteContext(db, author, facility.id, ZoneInfo(facility.time_zone), now, saved_at=now)

@@ -8,6 +8,7 @@ from purnama.schemas import ApiModel, FreeText, Instant, Name
 RecordType = Literal[
     "patient", "pregnancy", "session", "manualRisk", "visit", "referral", "ctgConclusion"
 ]
+Conclusion = Literal["reassuring", "suspicious", "pathological"]
 
 
 class RecordMetadata(ApiModel):
@@ -62,7 +63,7 @@ class CtgConclusionContent(ApiModel):
     consultation_id: UUID
     ctg_id: UUID
     recorded_at: Instant
-    conclusion: Literal["reassuring", "suspicious", "pathological"]
+    conclusion: Conclusion
     advice: FreeText | None = None
     obstetrician_name: Name
     answered_at: Instant

@@ -5,7 +5,7 @@ from contextlib import AsyncExitStack
 import pytest
 import uvicorn
 
-from purnama.realtime.events import SOCKET_SERVER_KEY
+from purnama.realtime.client_manager import CLIENT_MANAGER_KEY, NAMESPACE
 from tests.support.sockets import build_socket_auth, open_socket
 
 
@@ -33,8 +33,8 @@ def drain_events(session_factory):
     """Return all that a socket was sent. Delivery is ordered, so a sentinel proves absence."""
 
     async def receive_until_sentinel(socket_client):
-        server = session_factory.kw["info"][SOCKET_SERVER_KEY]
-        await server.emit("sentinel", to=socket_client.client.get_sid())
+        manager = session_factory.kw["info"][CLIENT_MANAGER_KEY]
+        await manager.emit("sentinel", None, NAMESPACE, to=socket_client.client.get_sid())
         events = []
         while (event := await socket_client.receive_event())[0] != "sentinel":
             events.append(event)

@@ -123,10 +123,7 @@ async def test_event_without_recipients_is_not_broadcast(
     assert await drain_events(socket) == []
 
 
-async def test_removed_member_is_disconnected(midwife, create_sync_client, connect_socket):
-    admin = await create_sync_client(
-        role="admin", facility_id=midwife.user.facility_id, can_manage_facility=True
-    )
+async def test_removed_member_is_disconnected(midwife, admin, connect_socket):
     socket = await connect_socket(midwife)
 
     response = await admin.send_request("DELETE", f"/facility/members/{midwife.user.id}")

@@ -6,7 +6,7 @@ import signal
 import socket
 import subprocess
 import sys
-from contextlib import ExitStack, contextmanager
+from contextlib import AsyncExitStack, ExitStack, contextmanager
 from pathlib import Path
 
 import pytest
@@ -16,7 +16,7 @@ from httpx import AsyncClient
 from redis import Redis
 
 from purnama.consultations.notifications import CONSULTATION_WAITING
-from tests.support.ctg import create_consultation
+from tests.support.ctg import create_consultation, send_action
 from tests.support.records import build_patient, build_pregnancy
 from tests.support.sockets import build_socket_auth, open_socket
 from tests.support.sync_client import SyncClient
@@ -44,10 +44,9 @@ def run_process(*command, **options):
     arguments = [str(argument) for argument in command]
     with subprocess.Popen(arguments, process_group=0, **options) as process:
         try:
-            yield
+            yield process
         finally:
-            # The group includes the worker's child process, Celery beat.
-            os.killpg(process.pid, signal.SIGKILL)
+            process.kill()
 
 
 @pytest.fixture(scope="module")
@@ -69,8 +68,8 @@ def smtp_server(unused_tcp_port_factory, tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-async def api_urls(settings, redis_url, smtp_server, unused_tcp_port_factory):
-    environment = os.environ | {
+def environment(settings, redis_url, smtp_server):
+    return os.environ | {
         "DATABASE_URL": settings.database_url,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "REDIS_URL": redis_url,
@@ -82,11 +81,22 @@ async def api_urls(settings, redis_url, smtp_server, unused_tcp_port_factory):
         "SMS_GATEWAY_URL": f"http://{HOST}:{smtp_server.port}",
         "SMS_GATEWAY_TOKEN": "unused",
     }
+
+
+@pytest.fixture
+def worker(environment):
+    with run_process(PURNAMA_COMMAND, "worker", env=environment) as process:
+        yield process
+
+
+@pytest.fixture(scope="module")
+async def api_urls(environment, unused_tcp_port_factory):
     ports = [unused_tcp_port_factory(), unused_tcp_port_factory()]
-    commands = [["worker"], *(["serve", "--port", port] for port in ports)]
     with ExitStack() as stack:
-        for command in commands:
-            stack.enter_context(run_process(PURNAMA_COMMAND, *command, env=environment))
+        for port in ports:
+            stack.enter_context(
+                run_process(PURNAMA_COMMAND, "serve", "--port", port, env=environment)
+            )
         await wait_until(lambda: all(map(is_listening, ports)))
         yield [f"http://{HOST}:{port}" for port in ports]
 
@@ -116,25 +126,70 @@ async def request_past_consultation(midwife):
     return await create_consultation(midwife, pregnancy, startedAt="2024-12-20T02:00:00Z")
 
 
-async def test_event_reaches_a_socket_of_the_other_process(
-    midwife, obstetrician, api_urls, redis_url
-):
-    async with open_socket(api_urls[1], build_socket_auth(obstetrician)) as socket_client:
-        # A process subscribes in the background when its first socket connects.
-        with Redis.from_url(redis_url) as redis:
-            await wait_until(lambda: redis.pubsub_channels("socketio"))
+@pytest.fixture
+async def connect_socket(api_urls, redis_url):
+    """Connect to the API process that `client` does not call."""
+    async with AsyncExitStack() as stack:
 
-        consultation = await request_past_consultation(midwife)
+        async def open_subscribed_socket(api):
+            connection = open_socket(api_urls[1], build_socket_auth(api))
+            socket_client = await stack.enter_async_context(connection)
+            # A process subscribes in the background when its first socket connects.
+            with Redis.from_url(redis_url) as redis:
+                await wait_until(lambda: redis.pubsub_channels("socketio"))
+            return socket_client
 
-        expected = ("consult:new", {"consultationId": consultation["id"]})
-        assert await socket_client.receive_event() == expected
+        yield open_subscribed_socket
 
 
-async def test_worker_delivers_the_notice(midwife, obstetrician, smtp_server):
+@pytest.fixture
+async def delivered_subjects(worker, midwife, obstetrician, smtp_server):
     def list_subjects():
         mails = smtp_server.handler.mailbox
         return [mail["Subject"] for mail in mails if mail["To"] == obstetrician.user.email]
 
     await request_past_consultation(midwife)
+    return await wait_until(list_subjects)
 
-    assert await wait_until(list_subjects) == [CONSULTATION_WAITING["id"].subject]
+
+async def test_event_reaches_a_socket_of_the_other_process(midwife, obstetrician, connect_socket):
+    socket_client = await connect_socket(obstetrician)
+
+    consultation = await request_past_consultation(midwife)
+
+    expected = ("consult:new", {"consultationId": consultation["id"]})
+    assert await socket_client.receive_event() == expected
+
+
+async def test_removal_closes_a_socket_of_the_other_process(midwife, admin, connect_socket):
+    socket_client = await connect_socket(midwife)
+
+    await admin.send_request("DELETE", f"/facility/members/{midwife.user.id}")
+
+    assert await socket_client.receive_event() == ("disconnect", "server disconnect")
+
+
+async def test_deactivation_command_reaches_the_sockets(
+    midwife, obstetrician, connect_socket, environment
+):
+    consultation = await request_past_consultation(midwife)
+    await send_action(obstetrician, consultation, "claim")
+    socket_clients = [await connect_socket(api) for api in (obstetrician, midwife)]
+
+    command = [PURNAMA_COMMAND, "deactivate-obstetrician", obstetrician.user.email]
+    await asyncio.to_thread(subprocess.run, command, env=environment, check=True)
+
+    events = [await socket_client.receive_event() for socket_client in socket_clients]
+    assert [name for name, _ in events] == ["disconnect", "consult:new"]
+
+
+async def test_worker_delivers_the_notice(delivered_subjects):
+    assert delivered_subjects == [CONSULTATION_WAITING["id"].subject]
+
+
+async def test_killed_worker_leaves_no_process_in_its_group(worker, delivered_subjects):
+    worker.kill()
+    worker.wait()
+
+    with pytest.raises(ProcessLookupError):
+        os.killpg(worker.pid, signal.SIGKILL)
