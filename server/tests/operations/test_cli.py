@@ -29,7 +29,7 @@ async def invited_email(run_cli):
 @pytest.fixture
 async def obstetrician_sign_in(auth, inbox, invited_email):
     code = await inbox.read_code(invited_email)
-    return (await auth.register(email=invited_email, invitationCode=code)).json()
+    return (await auth.register_account(email=invited_email, invitationCode=code)).json()
 
 
 def get_failure_line(result):
