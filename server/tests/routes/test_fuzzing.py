@@ -14,6 +14,8 @@ from tests.support.mutations import MALFORMED_VALUES, list_mutations
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
+# The first is within the limits of a name and a password, and over bcrypt's 72 bytes.
+LONG_TEXTS = ["🌙" * 128, "x" * 5001]
 SCHEMA = schemathesis.openapi.from_dict(
     OPENAPI_DOCUMENT,
     config=schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}}),
@@ -76,7 +78,7 @@ async def test_generated_request_causes_no_server_error(example, caller, route, 
 
 @pytest.mark.parametrize("route", list_routes_with("requestBody"))
 async def test_malformed_value_in_any_field_causes_no_server_error(example, caller, route):
-    for value in MALFORMED_VALUES:
+    for value in MALFORMED_VALUES + LONG_TEXTS:
         for body in list_mutations(example.body, value):
             response = await replace(example, body=body).send_request(caller)
 

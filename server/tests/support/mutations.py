@@ -1,17 +1,6 @@
-MALFORMED_VALUES = [
-    # Long enough for a password.
-    "\x00" * 8,
-    "\ud83d" * 8,
-    # Within the limits of a name and a password, and over the 72 bytes that bcrypt takes.
-    "🌙" * 128,
-    "x" * 5001,
-    [{}],
-    {"\ud83d": 1},
-    {"\x00": 1},
-    10**400,
-    float("nan"),
-    None,
-]
+# The texts are long enough to be passwords.
+MALFORMED_TEXTS = ["\x00" * 8, "\ud83d" * 8]
+MALFORMED_VALUES = [*MALFORMED_TEXTS, [{}], {"\ud83d": 1}, {"\x00": 1}, 10**400, float("nan"), None]
 
 
 def list_mutations(document, replacement):

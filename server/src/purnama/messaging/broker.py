@@ -27,3 +27,5 @@ def create_broker_tables(settings: DatabaseSettings) -> None:
     celery = create_celery_app(settings)
     with celery.connection_for_write() as connection:
         connection.SimpleQueue(celery.conf.task_default_queue).close()
+        # Kombu leaves the declaration's transaction open.
+        connection.default_channel.session.close()  # type: ignore[attr-defined]
