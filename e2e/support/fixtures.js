@@ -57,6 +57,12 @@ export const test = baseTest.extend({
   midwife: async ({ createAccount }, provide) => {
     await provide(await createAccount({ name: 'Ayu Lestari' }));
   },
+
+  /** A second midwife in the facility of `midwife`. */
+  colleague: async ({ createAccount, midwife }, provide) => {
+    const { facilityId } = midwife.account.user;
+    await provide(await createAccount({ name: 'Ratna Wulandari', facilityId }));
+  },
 });
 
 export { expect };
