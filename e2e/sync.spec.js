@@ -60,7 +60,7 @@ test('sync: a rejected session reopens with its message and is sent once correct
 
   await pressButton(page, 'Correct');
   await expect(findText(page, 'The pregnancy had already ended by then.')).toBeVisible();
-  await pickDateTime(page, 'Date', getRelativeInstant(-5));
+  await pickDateTime(page, 'Session time', getRelativeInstant(-5));
   await saveSession(page, {});
 
   await expect.poll(() => fetchSessionFields(midwife)).toEqual([{ weightKg: 61 }]);

@@ -50,13 +50,14 @@ export async function createConflict(page, midwife, colleague) {
 
 /** She and her colleague each register the same NIK with one session. */
 export async function createDuplicate(page, midwife, colleague) {
+  const lmp = getRelativeDate(-200);
   await signIn(page, midwife);
   await findSyncIndicator(page, 'synced').waitFor();
   await page.context().setOffline(true);
-  await addPatient(page, { nik: NIK });
+  await addPatient(page, { nik: NIK, lmp });
   await recordAncSession(page, { weightKg: 61 });
   const session = { type: 'ANC', date: getRelativeInstant(-1), fields: { hbGdl: 12 } };
-  await seedEpisode(colleague, { patient: { nik: NIK }, sessions: [session] });
+  await seedEpisode(colleague, { patient: { nik: NIK }, pregnancy: { lmp }, sessions: [session] });
   await reconnectWithAttention(page);
 }
 

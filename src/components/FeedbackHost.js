@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 
 import { COLORS, RADII, SPACING } from '../constants/theme';
@@ -27,7 +27,9 @@ function ConfirmationDialog({
           <AppText variant="title" role="heading" aria-level={2}>
             {title}
           </AppText>
-          <AppText>{message}</AppText>
+          <ScrollView style={styles.message}>
+            <AppText>{message}</AppText>
+          </ScrollView>
           <ButtonRow>
             <Button
               variant="outline"
@@ -68,6 +70,7 @@ export function FeedbackHost() {
 const styles = StyleSheet.create({
   dialog: { borderRadius: RADII.card, backgroundColor: COLORS.surface },
   dialogContent: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  message: { maxHeight: 300 },
   snackbarWrapper: { bottom: FOOTER_CLEARANCE },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADII.input },
 });
