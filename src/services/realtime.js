@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-export const RECONNECT_DELAY_MS = 5000;
+const RECONNECT_DELAY_MS = 5000;
 
 /**
  * Opens the socket and returns the function that closes it. `onConnect()` runs after each

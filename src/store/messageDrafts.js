@@ -47,6 +47,11 @@ export function removeDeliveredText(consultationId, messages) {
   const { attempt } = draft;
   if (!messages.some(({ id }) => id === attempt?.id)) return;
   const typedText = draft.text.trimStart();
-  const sentLength = typedText.startsWith(attempt.text) ? attempt.text.length : 0;
-  updateDraft(consultationId, { text: typedText.slice(sentLength).trimStart(), attempt: null });
+  const remainder = typedText.slice(attempt.text.length);
+  // A continued word, as from "10" to "100", is an edit and stays whole.
+  const isEdited = !typedText.startsWith(attempt.text) || /^\S/.test(remainder);
+  updateDraft(consultationId, {
+    text: isEdited ? draft.text : remainder.trimStart(),
+    attempt: null,
+  });
 }
