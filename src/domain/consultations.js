@@ -34,3 +34,16 @@ export function findLatestConclusion({ ctgConclusions }) {
   const conclusions = ctgConclusions.filter(({ isWithdrawn }) => !isWithdrawn);
   return findLatest(conclusions, 'recordedAt');
 }
+
+/** Applies a withdrawal that sync has delivered to a copy of `consultation` that predates it. */
+export function applySyncedWithdrawal(consultation, ctgConclusions) {
+  const record = ctgConclusions.find(({ consultationId }) => consultationId === consultation.id);
+  if (!record?.isWithdrawn) return consultation;
+  return {
+    ...consultation,
+    status: 'withdrawn',
+    closedAt: record.updatedAt,
+    conclusion: null,
+    advice: null,
+  };
+}

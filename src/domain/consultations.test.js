@@ -1,5 +1,6 @@
 import { buildCtgConclusion, buildInstant, MIDWIFE_ID } from '../../dev/testing/recordBuilders';
 import {
+  applySyncedWithdrawal,
   findLatestConclusion,
   getWaitingMinutes,
   hasOnlyUnreadMessages,
@@ -51,4 +52,14 @@ test('the latest conclusion skips a withdrawn one', () => {
   const withdrawn = buildCtgConclusion({ recordedAt: buildInstant('08:00'), isWithdrawn: true });
 
   expect(findLatestConclusion({ ctgConclusions: [earlier, withdrawn] })).toBe(earlier);
+});
+
+test('a stored thread loses its conclusion once the withdrawal has synced', () => {
+  const record = buildCtgConclusion({ isWithdrawn: true });
+  const storedThread = { id: record.consultationId, status: 'answered', conclusion: 'reassuring' };
+
+  expect(applySyncedWithdrawal(storedThread, [record])).toMatchObject({
+    status: 'withdrawn',
+    conclusion: null,
+  });
 });

@@ -33,7 +33,7 @@ function useStoredFallback(resource, query) {
   return {
     data,
     error,
-    isLoading: !hasResponse && !data && (storedQuery.isPending || !error),
+    isLoading: !data && (query.isFetching || storedQuery.isFetching),
     // Offline, a refetch would not settle until the connection returns.
     refetch: async () => isOnline && query.refetch(),
   };

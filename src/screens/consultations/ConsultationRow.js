@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { SPACING } from '../../constants/theme';
+import { COLORS, RADII, SIZES, SPACING, TONES } from '../../constants/theme';
 import { isAwaitingAnswer, isUnread } from '../../domain/consultations';
 import { useWaitingMinutes } from '../../hooks/useWaitingMinutes';
 import { t } from '../../i18n';
@@ -17,6 +16,16 @@ import { ConclusionChip } from '../ctg/Conclusion';
 import { formatInstant } from '../ctg/ctgText';
 import { formatWaitingTime } from './consultationText';
 import { StatusChip } from './StatusChip';
+
+function UnreadBadge({ count }) {
+  return (
+    <View role="img" aria-label={t('consultations.unreadCount', { count })} style={styles.badge}>
+      <AppText variant="chip" isCentered isBold style={styles.badgeText}>
+        {count}
+      </AppText>
+    </View>
+  );
+}
 
 export function ConsultationRow({ consultation }) {
   const navigation = useNavigation();
@@ -32,21 +41,12 @@ export function ConsultationRow({ consultation }) {
       leading={<Avatar name={patientName} />}
       title={patientName}
       subtitle={joinParts(formatGestationalAge(consultation.gaDays), time)}
+      trailing={isUnread(consultation, userId) ? <UnreadBadge count={unreadCount} /> : undefined}
       onPress={() => navigation.navigate('Consultation', { consultationId: consultation.id })}
     >
-      <AppText variant="secondary" numberOfLines={1}>
-        {consultation.question}
-      </AppText>
       <Row gap="xs" isWrapping style={styles.chips}>
         <StatusChip status={consultation.status} />
         {conclusion && <ConclusionChip conclusion={conclusion} />}
-        {isUnread(consultation, userId) && (
-          <Chip
-            tone="accent"
-            icon="mark-chat-unread"
-            label={t('consultations.unreadCount', { count: unreadCount })}
-          />
-        )}
       </Row>
     </ListRow>
   );
@@ -62,4 +62,11 @@ export function ConsultationCard({ consultation }) {
 
 const styles = StyleSheet.create({
   chips: { marginTop: SPACING.xs },
+  badge: {
+    minWidth: SIZES.icon,
+    padding: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: TONES.accent.color,
+  },
+  badgeText: { color: COLORS.onSolid },
 });

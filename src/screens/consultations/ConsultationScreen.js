@@ -5,6 +5,8 @@ import { OverflowMenu } from '../../components/BottomSheet';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { applySyncedWithdrawal } from '../../domain/consultations';
+import { useEpisode } from '../../hooks/useEpisodes';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
@@ -61,7 +63,8 @@ function ThreadMenu({ consultation }) {
 
 function Thread({ query }) {
   const navigation = useNavigation();
-  const consultation = query.data;
+  const episode = useEpisode(query.data.pregnancyId);
+  const consultation = applySyncedWithdrawal(query.data, episode?.ctgConclusions ?? []);
   const scrollRef = useThreadScroll(consultation);
   return (
     <Screen

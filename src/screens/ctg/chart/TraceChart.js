@@ -60,7 +60,7 @@ export function TraceChart({ trace, height }) {
             accessible
             role="img"
             aria-label={t('ctg.chart.label')}
-            style={[styles.paper, { width: paperWidth }]}
+            style={[styles.paper, { width: paperWidth, height: paper.height }]}
           >
             {listVisibleTiles({ startSec, windowSec, durationSec }).map((index) => (
               <TraceTile key={index} trace={trace} paper={paper} index={index} />
