@@ -218,3 +218,17 @@ test("a closed consultation moves to the obstetrician's history", async ({
 
   await expect(page.getByRole('button', { name: 'Siti Rahmawati' })).toContainText('Closed');
 });
+
+test('a released consultation returns to the queue', async ({
+  page,
+  obstetrician,
+  consultation,
+}) => {
+  await signIn(page, obstetrician);
+  await claimFromInbox(page, consultation);
+
+  await chooseMenuAction(page, 'Return to the queue');
+  await answerDialog(page, 'Return');
+
+  await expect(page.getByTestId(`queue-${consultation.id}`).getByRole('button')).toBeVisible();
+});

@@ -7,6 +7,7 @@ import {
   fillAnswer,
   findChart,
   findComposer,
+  LONG_NAME,
   openThread,
   postAction,
   pressRow,
@@ -26,7 +27,6 @@ import { test as screenshotTest } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
 const test = addObstetricianFixture(screenshotTest);
-const LONG_NAME = 'Raden Ayu Siti Nurhaliza Kusumawardhani Prameswari Dewantari';
 
 function seedLabourConsultation(midwife) {
   const observation = {

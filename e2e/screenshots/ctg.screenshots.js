@@ -1,6 +1,7 @@
 import { t } from '../../src/i18n';
 import {
   findChart,
+  LONG_NAME,
   openCtgList,
   openTrace,
   pressRow,
@@ -13,7 +14,6 @@ import { seedEpisode } from '../support/records';
 import { resizeViewport, test } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
-const LONG_NAME = 'Raden Ayu Siti Nurhaliza Kusumawardhani Prameswari Dewantari';
 const LANDSCAPE_VIEWPORTS = [
   { width: 844, height: 390 },
   { width: 640, height: 360 },

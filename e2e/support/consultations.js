@@ -7,6 +7,7 @@ import { formatFieldValue } from '../../src/i18n/clinicalText';
 import { chooseOption, fillFields, openTab, pressButton } from './controls';
 import { callApi, seedEpisode } from './records';
 
+export const LONG_NAME = 'Raden Ayu Siti Nurhaliza Kusumawardhani Prameswari Dewantari';
 export const QUESTION = 'Ada deselerasi berulang, Dok. Mohon sarannya.';
 export const ADVICE =
   'Baringkan ibu miring kiri dan rujuk ke RS hari ini untuk pemantauan lanjutan.';

@@ -13,8 +13,7 @@ const TOP_MARGIN = 8;
 const PANEL_GAP = 32;
 const TIME_AXIS_HEIGHT = 24;
 const MIN_BOX_SIZE = 18;
-const MAX_BOX_SIZE = 44;
-const BASELINE_STEP_SEC = 10;
+const MAX_BOX_SIZE = 56;
 /** Tiles that are drawn beyond each edge of the viewport, so that scrolling shows no blank. */
 const OVERSCAN_TILE_COUNT = 1;
 /** At odd minutes, no label lies on the edge of a tile. */
@@ -110,21 +109,18 @@ export function listVisibleTiles({ startSec, windowSec, durationSec }) {
   return listSteps(Math.max(startIndex, 0), Math.min(endIndex, lastTileIndex), 1);
 }
 
-/** A null value ends a subpath, so signal loss is a gap. The next tile starts at the last point. */
-function buildLinePath(values, { startSec, stepSec = 1, secondWidth, getY }) {
-  const endSec = Math.min(startSec + TILE_SEC, values.length - 1);
+/** `values` are one a second. A null value ends a subpath, so signal loss is a gap. */
+function buildLinePath(values, secondWidth, getY) {
   let path = '';
   let isInGap = true;
-  for (let second = startSec; second <= endSec; second += stepSec) {
-    const value = values[second];
+  values.forEach((value, second) => {
     if (value !== null) {
-      const x = roundCoordinate((second - startSec) * secondWidth);
-      const point = `${x} ${roundCoordinate(getY(value))}`;
+      const point = `${roundCoordinate(second * secondWidth)} ${roundCoordinate(getY(value))}`;
       // The line to its own start draws an isolated sample as a dot.
       path += isInGap ? `M${point}L${point}` : `L${point}`;
     }
     isInGap = value === null;
-  }
+  });
   return path;
 }
 
@@ -132,14 +128,17 @@ function buildLinePath(values, { startSec, stepSec = 1, secondWidth, getY }) {
 export function buildTile(trace, paper, tileIndex) {
   const { secondWidth, getFhrY, getTocoY } = paper;
   const startSec = tileIndex * TILE_SEC;
-  const fhrOptions = { startSec, secondWidth, getY: getFhrY };
+  // The first sample of the next tile joins the two lines.
+  const sliceSeries = (series) => series.slice(startSec, startSec + TILE_SEC + 1);
+  const fhr = sliceSeries(trace.fhr);
+  // Across signal loss, the baseline would look like a recorded heart rate.
+  const baseline = sliceSeries(trace.baselineSeriesBpm).map((bpm, index) =>
+    fhr[index] === null ? null : bpm,
+  );
   return {
-    fhrPath: buildLinePath(trace.fhr, fhrOptions),
-    baselinePath: buildLinePath(trace.baselineSeriesBpm, {
-      ...fhrOptions,
-      stepSec: BASELINE_STEP_SEC,
-    }),
-    tocoPath: buildLinePath(trace.toco, { ...fhrOptions, getY: getTocoY }),
+    fhrPath: buildLinePath(fhr, secondWidth, getFhrY),
+    baselinePath: buildLinePath(baseline, secondWidth, getFhrY),
+    tocoPath: buildLinePath(sliceSeries(trace.toco), secondWidth, getTocoY),
     decelerations: trace.decelerations
       .filter((event) => event.endSec > startSec && event.startSec < startSec + TILE_SEC)
       .map((event) => ({

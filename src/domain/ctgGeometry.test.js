@@ -42,6 +42,12 @@ test('signal loss splits the line instead of joining its ends', () => {
   expect(countSubpaths(fhrPath)).toBe(2);
 });
 
+test('the baseline is not drawn across signal loss', () => {
+  const trace = buildTrace({ fhr: [140, null, 140], baselineSeriesBpm: [140, 140, 140] });
+
+  expect(countSubpaths(buildTile(trace, PAPER, 0).baselinePath)).toBe(2);
+});
+
 test('an isolated sample is drawn as a dot', () => {
   const y = PAPER.getFhrY(140);
 

@@ -15,7 +15,7 @@ import { TraceChart } from './chart/TraceChart';
 import { formatRecording } from './ctgText';
 import { NoDataScreen } from './ServerStates';
 
-const SIDE_PANEL_WIDTH = 120;
+const SIDE_PANEL_WIDTH = 128;
 
 /** The chart at the size of the free space. It scrolls only where the smallest boxes do not fit. */
 function FittedChart({ trace }) {

@@ -15,7 +15,7 @@ import { readClock } from '../../store/clockStore';
 import { linkCtg } from '../../store/ctgActions';
 import { requestConfirmation, showSnackbar } from '../../store/feedbackStore';
 import { PatientPicker } from '../patients/PatientPicker';
-import { formatRecording } from './ctgText';
+import { formatInstant, formatRecording } from './ctgText';
 import { NoDataScreen, OfflineBanner } from './ServerStates';
 
 /** Shows what tells two patients of the same name apart. */
@@ -24,14 +24,11 @@ function confirmPatient(ctg, episode) {
   const { ageYears, gaDays } = getAssessment(episode, readClock());
   const lines = [
     patient.name,
-    joinParts(
-      formatFieldValue('ageYears', ageYears),
-      formatGpa(pregnancy),
-      formatGestationalAge(gaDays),
-    ),
+    joinParts(formatFieldValue('ageYears', ageYears), formatGpa(pregnancy)),
+    formatGestationalAge(gaDays),
     patient.nik && t('ctg.link.nik', { nik: patient.nik }),
   ];
-  const recording = t('ctg.link.recorded', { recording: formatRecording(ctg) });
+  const recording = t('ctg.link.recorded', { recording: formatInstant(ctg.startedAt) });
   return requestConfirmation({
     title: t('ctg.link.confirmTitle'),
     message: `${lines.filter(Boolean).join('\n')}\n\n${recording}`,

@@ -1,44 +1,46 @@
 import { CLAIMS_RESOURCE, QUEUE_RESOURCE } from '../../../api/resources';
-import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
 import { useServerData, useServerList } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
 import { ServerList } from '../../ctg/ServerList';
+import { SectionHeading } from '../../schedule/SectionHeading';
 import { ConsultationCard } from '../ConsultationRow';
 import { QueueCard } from './QueueCard';
 
 /** No realtime event announces that a colleague's claim has become idle. */
 const POLL_INTERVAL_MS = 60_000;
 
-function SectionHeading({ children }) {
+function InboxHeader({ claims, queueLength }) {
+  const hasClaims = claims.length > 0;
   return (
-    <AppText variant="heading" role="heading" aria-level={2}>
-      {children}
-    </AppText>
+    <Column gap="lg">
+      {hasClaims && (
+        <Column gap="sm">
+          <SectionHeading title={t('consultations.inbox.claims')} />
+          {claims.map((consultation) => (
+            <ConsultationCard key={consultation.id} consultation={consultation} />
+          ))}
+        </Column>
+      )}
+      {queueLength > 0 && <SectionHeading title={t('consultations.inbox.queue')} />}
+    </Column>
   );
 }
 
 export function InboxScreen() {
   const queueQuery = useServerData(QUEUE_RESOURCE, { refetchInterval: POLL_INTERVAL_MS });
   const claimsQuery = useServerList(CLAIMS_RESOURCE);
-  const claims = claimsQuery.data ?? [];
+  const error = queueQuery.error ?? claimsQuery.error;
   const refetch = () => Promise.all([queueQuery.refetch(), claimsQuery.refetch()]);
 
   return (
     <Screen title={t('common.tabs.Inbox')} isScrollable={false}>
       <ServerList
-        query={{ ...queueQuery, refetch }}
+        query={{ ...queueQuery, error, refetch }}
         header={
-          <>
-            {claims.length > 0 && (
-              <SectionHeading>{t('consultations.inbox.claims')}</SectionHeading>
-            )}
-            {claims.map((consultation) => (
-              <ConsultationCard key={consultation.id} consultation={consultation} />
-            ))}
-            <SectionHeading>{t('consultations.inbox.queue')}</SectionHeading>
-          </>
+          <InboxHeader claims={claimsQuery.data ?? []} queueLength={queueQuery.data?.length} />
         }
         // Without the key, a recycled row would show another row's running claim.
         renderItem={({ item }) => <QueueCard key={item.id} item={item} />}

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 
 import { getConsultationResource } from '../../../api/resources';
-import { Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useServerData } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
-import { formatGpa } from '../../../i18n/clinicalText';
-import { formatGestationalAge, joinParts } from '../../../i18n/format';
-import { FullScreenButton } from '../../ctg/FullScreenButton';
 import { NoDataScreen, StaleDataBanner } from '../../ctg/ServerStates';
+import { formatPatient } from '../consultationText';
 import { MessageComposer } from '../MessageComposer';
 import { MessageList } from '../MessageList';
 import { PatientSummary } from '../PatientSummary';
@@ -51,7 +48,7 @@ function WithdrawnReview({ consultation }) {
 
 function Review({ query }) {
   const consultation = query.data;
-  const { id, status, summary } = consultation;
+  const { id, status } = consultation;
   const [segment, setSegment] = useState('trace');
   const threadScrollRef = useThreadScroll(consultation);
   const isThreadShown = segment === 'messages';
@@ -61,14 +58,9 @@ function Review({ query }) {
 
   return (
     <Screen
-      title={consultation.patientName}
-      subtitle={joinParts(formatGpa(summary), formatGestationalAge(summary.gaDays))}
-      headerTrailing={
-        <Row gap="xs">
-          <FullScreenButton ctgId={consultation.ctgId} />
-          {status === 'claimed' && <ReleaseMenu consultationId={id} />}
-        </Row>
-      }
+      title={t('consultations.title')}
+      subtitle={formatPatient(consultation)}
+      headerTrailing={status === 'claimed' && <ReleaseMenu consultationId={id} />}
       footer={isThreadShown ? <MessageComposer consultation={consultation} /> : actionButton}
       scrollRef={isThreadShown ? threadScrollRef : undefined}
       onRefresh={query.refetch}

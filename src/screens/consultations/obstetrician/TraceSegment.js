@@ -9,6 +9,7 @@ import { ConclusionPanel } from '../../ctg/Conclusion';
 import { CtgFiguresCard } from '../../ctg/CtgFigures';
 import { formatRecording } from '../../ctg/ctgText';
 import { CtgWarningBanners } from '../../ctg/CtgWarnings';
+import { FullScreenButton } from '../../ctg/FullScreenButton';
 import { NoDataState } from '../../ctg/ServerStates';
 import { StatusChip } from '../StatusChip';
 
@@ -22,7 +23,7 @@ function Trace({ ctgId }) {
   return (
     <>
       <CtgWarningBanners ctg={ctg} />
-      <TraceCard trace={ctg} />
+      <TraceCard trace={ctg} trailing={<FullScreenButton ctgId={ctgId} tone="primary" />} />
       <CtgFiguresCard
         ctg={ctg}
         note={t('ctg.link.recorded', { recording: formatRecording(ctg) })}

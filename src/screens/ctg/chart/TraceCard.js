@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Legend } from '../../../components/charts/Legend';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { COLORS, SPACING, TONES } from '../../../constants/theme';
 import { t } from '../../../i18n';
 import { TraceChart } from './TraceChart';
@@ -28,12 +28,18 @@ export function TraceLegend() {
   );
 }
 
-export function TraceCard({ trace }) {
+/** `trailing` is an element beside the legend. */
+export function TraceCard({ trace, trailing }) {
   return (
     <Card style={styles.card}>
       <TraceCaption />
       <TraceChart trace={trace} />
-      <TraceLegend />
+      <Row>
+        <Column isExpanded>
+          <TraceLegend />
+        </Column>
+        {trailing}
+      </Row>
     </Card>
   );
 }
