@@ -6,7 +6,7 @@ import {
   QUESTION,
   uploadTrace,
 } from './support/consultations';
-import { answerDialog, fillFields, findText, pressButton } from './support/controls';
+import { answerDialog, fillFields, findText, openTab, pressButton } from './support/controls';
 import { expect, test as appTest } from './support/fixtures';
 import { addPatient } from './support/patients';
 import { callApi, getRelativeInstant, seedEpisode } from './support/records';
@@ -95,4 +95,14 @@ test('dragging the overview to the end of a 2-hour trace draws only its last min
 
   await expect(findChart(page).getByText('08:59')).toBeInViewport();
   await expect(findChart(page)).not.toContainText('07:01');
+});
+
+test('signing out closes the socket', async ({ page, midwife }) => {
+  const [socket] = await Promise.all([page.waitForEvent('websocket'), signIn(page, midwife)]);
+  await openTab(page, 'Profile');
+
+  await pressRow(page, 'Sign out');
+  await answerDialog(page, 'Sign out');
+
+  await expect.poll(() => socket.isClosed()).toBe(true);
 });
