@@ -27,12 +27,12 @@ export const labour = {
     totalBloodLoss: 'Total since the birth',
     save: 'Save observation',
     saved: 'Observation saved',
-    empty: 'No observations yet.',
+    empty: 'No observation is recorded.',
   },
   due: {
     next: '%{name} next %{time}',
     overdue: '%{name} due %{time}',
-    fourthStage: 'Check',
+    fourthStage: 'Maternal check',
   },
   delivery: {
     title: 'Birth',

@@ -28,7 +28,7 @@ export const sessions = {
   hints: {
     previous: 'Previously %{value}',
     normalRange: 'Normal %{min}–%{max}',
-    referenceRange: 'Reference %{min}–%{max}',
+    referenceRange: 'Ref. %{min}–%{max}',
     twinsOnly: 'Twins only',
     weightGain: 'Up %{change} kg since %{date}',
     weightLoss: 'Down %{change} kg since %{date}',

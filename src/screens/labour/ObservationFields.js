@@ -32,7 +32,7 @@ function FetusCard({ autoFocus }) {
     <Card title={t('sessions.sections.fetus')}>
       <FieldRow>
         <FhrField autoFocus={autoFocus} />
-        <SecondFhrField />
+        <SecondFhrField label={getShortFieldLabel('secondFetusFhrBpm')} />
       </FieldRow>
       <FhrNotHeardField />
       <FindingBanners fields={FETAL_FIELDS} />
@@ -45,7 +45,10 @@ function ProgressCard() {
     <Card title={t('labour.observation.progress')}>
       <FieldRow>
         <MeasurementField field="contractionCount" />
-        <MeasurementField field="contractionDurationSec" />
+        <MeasurementField
+          field="contractionDurationSec"
+          label={getShortFieldLabel('contractionDurationSec')}
+        />
       </FieldRow>
       <FieldRow>
         <MeasurementField field="dilationCm" />
@@ -54,7 +57,7 @@ function ProgressCard() {
       <FindingBanners fields={['dilationCm']} />
       <ChoiceField field="membranes" />
       <FindingBanners fields={['membranes']} />
-      <ChoiceField field="presentation" columnCount={3} />
+      <ChoiceField field="presentation" />
       <FindingBanners fields={['presentation']} />
     </Card>
   );

@@ -60,7 +60,7 @@ export function AncFields({ episode, gaDays }) {
         </FieldRow>
         <FhrNotHeardField />
         <FindingBanners fields={['fhrBpm', 'isFhrNotHeard']} />
-        <ChoiceField field="presentation" columnCount={3} />
+        <ChoiceField field="presentation" />
         <SecondFhrField />
         <FindingBanners fields={['secondFetusFhrBpm']} />
       </Card>

@@ -10,8 +10,14 @@ export function FhrField({ autoFocus }) {
   return <MeasurementField field="fhrBpm" reference={reference} autoFocus={autoFocus} />;
 }
 
-export function SecondFhrField() {
-  return <MeasurementField field="secondFetusFhrBpm" reference={t('sessions.hints.twinsOnly')} />;
+export function SecondFhrField(fieldProps) {
+  return (
+    <MeasurementField
+      field="secondFetusFhrBpm"
+      reference={t('sessions.hints.twinsOnly')}
+      {...fieldProps}
+    />
+  );
 }
 
 export function FhrNotHeardField() {
