@@ -10,7 +10,7 @@ import { getLabourStage } from '../../domain/partograph';
 import { getPregnancyStatus } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
 import { formatDateTime, formatTime, joinParts } from '../../i18n/format';
-import { AlertBanner } from '../patients/detail/PatientBanners';
+import { AlertCard } from '../patients/detail/AlertCard';
 import { FindingBanner } from '../sessions/form/FindingBanners';
 import { getSessionParams } from '../sessions/withRecords';
 import { DueChips } from './DueChips';
@@ -76,24 +76,26 @@ export function LabourStatusCard({ session, episode, dueChecks }) {
     : t('labour.admittedAt', { time: formatDateTime(session.date) });
 
   return (
-    <Card>
-      <Row isSpaced isWrapping>
-        <AppText variant="label">{caption}</AppText>
-        <SyncChip record={session} />
-      </Row>
-      <LatestValues session={session} findings={findings} />
-      {isObserved && <DueChips checks={dueChecks} />}
-      <AlertBanner alerts={alerts} pregnancyId={session.pregnancyId} />
-      {otherFindings.map((finding) => (
-        <FindingBanner key={finding.code} finding={finding} />
-      ))}
-      {isLabourOngoing(session, episode) && (
-        <ProgressBanner session={session} hasFindings={findings.length > 0} />
-      )}
-      {session.fields.disposition && <DispositionBanner session={session} episode={episode} />}
-      {stage === 'third' && isUnderCare(episode) && (
-        <PlacentaPrompt session={session} isObserved={isObserved} />
-      )}
-    </Card>
+    <>
+      <AlertCard alerts={alerts} pregnancyId={session.pregnancyId} />
+      <Card>
+        <Row isSpaced isWrapping>
+          <AppText variant="label">{caption}</AppText>
+          <SyncChip record={session} />
+        </Row>
+        <LatestValues session={session} findings={findings} />
+        {isObserved && <DueChips checks={dueChecks} />}
+        {otherFindings.map((finding) => (
+          <FindingBanner key={finding.code} finding={finding} />
+        ))}
+        {isLabourOngoing(session, episode) && (
+          <ProgressBanner session={session} hasFindings={findings.length > 0} />
+        )}
+        {session.fields.disposition && <DispositionBanner session={session} episode={episode} />}
+        {stage === 'third' && isUnderCare(episode) && (
+          <PlacentaPrompt session={session} isObserved={isObserved} />
+        )}
+      </Card>
+    </>
   );
 }
