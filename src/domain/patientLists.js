@@ -1,3 +1,4 @@
+import { splitIntoChunks } from './memoizeChunks';
 import { PATIENT_FILTERS } from './patientFilters';
 import { findInsertionIndex, sortPatients } from './patientSorting';
 
@@ -8,11 +9,22 @@ const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 function diffCaseloads(previous, next) {
   const removed = [];
   const added = [];
-  const length = Math.max(previous.length, next.length);
-  for (let index = 0; index < length; index += 1) {
-    if (previous[index] === next[index]) continue;
-    if (previous[index]) removed.push(previous[index]);
-    if (next[index]) added.push(next[index]);
+  const previousChunks = splitIntoChunks(previous);
+  const nextChunks = splitIntoChunks(next);
+
+  function diffChunks(previousChunk = [], nextChunk = []) {
+    const length = Math.max(previousChunk.length, nextChunk.length);
+    for (let index = 0; index < length; index += 1) {
+      if (previousChunk[index] === nextChunk[index]) continue;
+      if (previousChunk[index]) removed.push(previousChunk[index]);
+      if (nextChunk[index]) added.push(nextChunk[index]);
+    }
+  }
+
+  const chunkCount = Math.max(previousChunks.length, nextChunks.length);
+  for (let index = 0; index < chunkCount; index += 1) {
+    if (previousChunks[index] === nextChunks[index]) continue;
+    diffChunks(previousChunks[index], nextChunks[index]);
   }
   return { removed, added };
 }

@@ -1,7 +1,9 @@
 import { assessEpisode } from '../domain/assessPregnancy';
 import { toTimestamp } from '../domain/calendarDates';
+import { joinChunks, reuseEqualArray, splitIntoChunks } from '../domain/memoizeChunks';
 
 const entryCache = new WeakMap();
+const chunkCache = new WeakMap();
 const caseloadCache = new WeakMap();
 
 /** An assessment holds for its local date, from the time it was made until `nextAlertAt`. */
@@ -30,6 +32,18 @@ export function getAssessment(episode, clock) {
   return getEntry(episode, clock, toTimestamp(clock.now)).assessment;
 }
 
+function getChunkEntries(episodes, clock) {
+  const cached = chunkCache.get(episodes);
+  if (cached?.clock === clock) return cached.entries;
+  const timestamp = toTimestamp(clock.now);
+  const entries = reuseEqualArray(
+    cached?.entries,
+    episodes.map((episode) => getEntry(episode, clock, timestamp)),
+  );
+  chunkCache.set(episodes, { clock, entries });
+  return entries;
+}
+
 /**
  * Returns `[{ episode, assessment }]` in the order of `episodes`. An entry keeps its identity
  * until it is assessed again, and the array keeps its identity until an entry changes.
@@ -37,10 +51,11 @@ export function getAssessment(episode, clock) {
 export function getCaseload(episodes, clock) {
   const cached = caseloadCache.get(episodes);
   if (cached?.clock === clock) return cached.caseload;
-  const timestamp = toTimestamp(clock.now);
-  const entries = episodes.map((episode) => getEntry(episode, clock, timestamp));
-  const isUnchanged = cached?.caseload.every((entry, index) => entry === entries[index]);
-  const caseload = isUnchanged ? cached.caseload : entries;
-  caseloadCache.set(episodes, { clock, caseload });
+  const chunks = reuseEqualArray(
+    cached?.chunks,
+    splitIntoChunks(episodes).map((chunk) => getChunkEntries(chunk, clock)),
+  );
+  const caseload = chunks === cached?.chunks ? cached.caseload : joinChunks(chunks);
+  caseloadCache.set(episodes, { clock, chunks, caseload });
   return caseload;
 }

@@ -41,3 +41,12 @@ test('a stage-limit alert follows the clock in both directions', () => {
 
   expect(['10:59', '11:00', '10:59'].map(countAlerts)).toEqual([0, 1, 0]);
 });
+
+test('a caseload of several chunks keeps its order after a save', () => {
+  const clock = buildClock();
+  const episodes = Array.from({ length: 250 }, () => buildEpisode({ sessions: [buildSession()] }));
+  const savedEpisodes = episodes.with(150, buildEpisode());
+  getCaseload(episodes, clock);
+
+  expect(getCaseload(savedEpisodes, clock).map(({ episode }) => episode)).toEqual(savedEpisodes);
+});

@@ -48,20 +48,32 @@ async function readCache(namespace) {
  */
 export async function openRecordCache(namespace) {
   let { chunks, checkpoint } = await readCache(namespace);
-  const recordsById = new Map();
   const chunksByRecordId = new Map();
-  const recordIdsByPatientId = new Map();
+  const recordsByPatientId = new Map();
+
+  const getRecord = (id) => chunksByRecordId.get(id)?.records.find((record) => record.id === id);
 
   function indexChunk(chunk) {
-    chunk.records.forEach((record) => {
-      const { id, patientId } = record;
-      if (!recordIdsByPatientId.has(patientId)) recordIdsByPatientId.set(patientId, []);
-      if (!recordsById.has(id)) recordIdsByPatientId.get(patientId).push(id);
-      recordsById.set(id, record);
-      chunksByRecordId.set(id, chunk);
-    });
+    chunk.records.forEach((record) => chunksByRecordId.set(record.id, chunk));
   }
-  chunks.forEach(indexChunk);
+
+  function addPatientRecord(record) {
+    const records = recordsByPatientId.get(record.patientId);
+    if (records) records.push(record);
+    else recordsByPatientId.set(record.patientId, [record]);
+  }
+
+  function setPatientRecord(record) {
+    const records = recordsByPatientId.get(record.patientId) ?? [];
+    const index = records.findIndex(({ id }) => id === record.id);
+    if (index < 0) addPatientRecord(record);
+    else records[index] = record;
+  }
+
+  chunks.forEach((chunk) => {
+    indexChunk(chunk);
+    chunk.records.forEach(addPatientRecord);
+  });
 
   const storedNames = (await namespace.listNames()).map(Number).filter(Number.isInteger);
   let nextName = Math.max(0, ...storedNames) + 1;
@@ -101,7 +113,7 @@ export async function openRecordCache(namespace) {
   function selectNewerRecords(records) {
     const newerById = new Map();
     for (const record of records) {
-      const known = newerById.get(record.id) ?? recordsById.get(record.id);
+      const known = newerById.get(record.id) ?? getRecord(record.id);
       if (!known || record.revision > known.revision) newerById.set(record.id, record);
     }
     return newerById;
@@ -109,10 +121,9 @@ export async function openRecordCache(namespace) {
 
   return {
     getCheckpoint: () => checkpoint,
-    getRecord: (id) => recordsById.get(id),
-    listPatientIds: () => Array.from(recordIdsByPatientId.keys()),
-    listPatientRecords: (patientId) =>
-      (recordIdsByPatientId.get(patientId) ?? []).map((id) => recordsById.get(id)),
+    getRecord,
+    listPatientIds: () => Array.from(recordsByPatientId.keys()),
+    listPatientRecords: (patientId) => recordsByPatientId.get(patientId)?.slice() ?? [],
 
     /** Stores and returns those of `records` whose revision is newer than the cached one. */
     async storeRecords(records, nextCheckpoint = checkpoint) {
@@ -134,12 +145,14 @@ export async function openRecordCache(namespace) {
       const newChunks = await Promise.all(groups.map(writeChunk));
       await commitChunks(oldChunks, newChunks, nextCheckpoint);
       newChunks.forEach(indexChunk);
+      newerRecords.forEach(setPatientRecord);
       return newerRecords;
     },
 
     async clearRecords() {
       await commitChunks(new Set(chunks), [], INITIAL_CHECKPOINT);
-      [recordsById, chunksByRecordId, recordIdsByPatientId].forEach((index) => index.clear());
+      chunksByRecordId.clear();
+      recordsByPatientId.clear();
     },
   };
 }

@@ -28,6 +28,14 @@ test('an older revision is ignored', async () => {
   expect(cache.getRecord('id-0').revision).toBe(2);
 });
 
+test("a newer revision replaces the record in its patient's list", async () => {
+  const record = buildRecord('id-0', { revision: 3 });
+
+  await cache.storeRecords([record]);
+
+  expect(cache.listPatientRecords('patient').filter(({ id }) => id === 'id-0')).toEqual([record]);
+});
+
 test('one changed record writes at most two chunks and the manifest', async () => {
   const setItem = jest.spyOn(storage.keyValueStore, 'setItem');
 
