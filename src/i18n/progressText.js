@@ -109,9 +109,9 @@ export function formatContactCount(contacts) {
   return t(`progress.contacts.${key}`, contacts);
 }
 
-/** "4 Jan – 6 Jan" */
+/** "4 Jan – 6 Jan", with no line break inside a date. */
 export function formatKfWindow({ startsOn, endsOn }) {
-  return `${formatShortDate(startsOn)} – ${formatShortDate(endsOn)}`;
+  return [startsOn, endsOn].map((date) => formatShortDate(date).replace(' ', '\u00a0')).join(' – ');
 }
 
 function formatNewborn({ status, sex, weightG, apgar1, apgar5 }) {

@@ -1,8 +1,9 @@
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
-import { formatShortDate, joinParts } from '../../i18n/format';
+import { formatShortDate } from '../../i18n/format';
 import { formatKfWindow } from '../../i18n/progressText';
 import { StatusChip } from './StatusChip';
 
@@ -18,7 +19,12 @@ export function KfCard({ kfItems, onOpenSession }) {
         {kfItems.map((item) => (
           <ListRow
             key={item.code}
-            title={joinParts(item.code, formatKfWindow(item))}
+            leading={
+              <AppText variant="heading" tone="accent">
+                {item.code}
+              </AppText>
+            }
+            title={formatKfWindow(item)}
             subtitle={formatKfRecord(item)}
             trailing={<StatusChip status={item.status} />}
             onPress={item.session ? () => onOpenSession(item.session.id) : undefined}

@@ -20,7 +20,7 @@ function TrendBanner({ trends, hasAlerts }) {
   const message = t('progress.summary.measuredOn', {
     date: formatShortDate(normalDates.sort().pop()),
   });
-  return <Banner tone="green" title={t('progress.summary.normal')} message={message} />;
+  return <Banner tone="green" title={t('progress.summary.normal')} message={`\n${message}`} />;
 }
 
 function listDueNames({ contacts, careItems, postnatal }) {

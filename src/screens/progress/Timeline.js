@@ -46,7 +46,7 @@ export function Timeline({ progress: { timeline, nextVisit, postnatal }, pregnan
         })}
         layOut={(width) => layOutTimeline(timeline, width)}
       />
-      <Row>
+      <Row gap="md">
         <Milestone label={startLabel} date={timeline.startDate} style={styles.start} />
         <Milestone
           label={getEndLabel(pregnancy, postnatal?.end)}

@@ -32,10 +32,12 @@ function renderKfItems(kfItems) {
 
 function renderTrends(title, trends) {
   const figures = renderTrendFigures(trends);
-  return (
-    figures.length > 0 &&
-    renderSection(title, markup`<div class="columns">${figures}</div>`, { isUnbroken: true })
+  const rows = Array.from(
+    { length: Math.ceil(figures.length / 2) },
+    (_, rowIndex) =>
+      markup`<div class="columns unbroken">${figures.slice(2 * rowIndex, 2 * rowIndex + 2)}</div>`,
   );
+  return rows.length > 0 && renderSection(title, rows);
 }
 
 /** Returns the record as `{ title, fileName, html }`; `options` are those of the referral letter. */
