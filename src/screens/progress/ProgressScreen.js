@@ -7,6 +7,7 @@ import { useAssessment } from '../../hooks/useAssessment';
 import { t } from '../../i18n';
 import { useClockStore } from '../../store/clockStore';
 import { syncNow } from '../../store/syncStore';
+import { AlertCard } from '../patients/detail/AlertCard';
 import { formatSubtitle } from '../sessions/sessionText';
 import { withRecords } from '../sessions/withRecords';
 import { BirthCard } from './BirthCard';
@@ -47,6 +48,7 @@ function EpisodeProgress({ episode, navigation }) {
       }
       onRefresh={syncNow}
     >
+      <AlertCard pregnancyId={episode.pregnancy.id} alerts={assessment.alerts} />
       <OverviewCard episode={episode} assessment={assessment} progress={progress} />
       {progress.postnatal && (
         <SegmentedControl

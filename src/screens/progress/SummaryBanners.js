@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { formatShortDate } from '../../i18n/format';
 import { formatTrendFinding } from '../../i18n/progressText';
 import { getVerdictTone } from '../../services/charts/trendPlot';
-import { AlertBanner, PromptBanner } from '../patients/detail/PatientBanners';
+import { PromptBanner } from '../patients/detail/PatientBanners';
 
 function TrendBanner({ trends, hasAlerts }) {
   const abnormalTrends = trends.filter(({ latest }) => latest?.severity);
@@ -36,13 +36,12 @@ function listDueNames({ contacts, careItems, postnatal }) {
   ];
 }
 
-/** The conclusion of the whole screen: alerts, the latest verdicts and the care that is due. */
+/** The conclusion of the whole screen: the latest verdicts and the care that is due. */
 export function SummaryBanners({ pregnancyId, assessment, progress }) {
   const hasAlerts = assessment.alerts.length > 0;
   const dueNames = listDueNames(progress);
   return (
     <Column gap="xs">
-      <AlertBanner pregnancyId={pregnancyId} alerts={assessment.alerts} />
       <PromptBanner pregnancyId={pregnancyId} assessment={assessment} />
       <TrendBanner trends={(progress.postnatal ?? progress).trends} hasAlerts={hasAlerts} />
       {dueNames.length > 0 && (
