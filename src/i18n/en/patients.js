@@ -3,7 +3,6 @@ export const patients = {
   activeCount: '%{count} active',
   shortAge: '%{age} y',
   ringAge: '%{weeks}w%{days}d',
-  dueSoon: 'Due soon',
   riskCount: { one: '1 risk factor', other: '%{count} risk factors' },
   row: { deliveredOn: 'delivered %{date}', endedOn: 'ended %{date}', closedOn: 'closed %{date}' },
   filters: {
@@ -13,7 +12,7 @@ export const patients = {
     referred: 'Referred',
     highRisk: 'High risk',
     krst: 'KRST',
-    dueSoon: 'Due in 14 days',
+    dueSoon: 'Due soon',
     pastEdd: 'Past EDD',
     preterm: 'Preterm',
     term: 'Term',

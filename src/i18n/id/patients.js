@@ -3,7 +3,6 @@ export const patients = {
   activeCount: '%{count} aktif',
   shortAge: '%{age} th',
   ringAge: '%{weeks}+%{days}',
-  dueSoon: 'Dekat HPL',
   riskCount: '%{count} faktor risiko',
   row: {
     deliveredOn: 'bersalin %{date}',
@@ -17,7 +16,7 @@ export const patients = {
     referred: 'Dirujuk',
     highRisk: 'Risiko tinggi',
     krst: 'KRST',
-    dueSoon: 'HPL dalam 14 hari',
+    dueSoon: 'Dekat HPL',
     pastEdd: 'Lewat HPL',
     preterm: 'Preterm',
     term: 'Aterm',

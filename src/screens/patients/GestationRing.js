@@ -2,9 +2,10 @@ import { AppText } from '../../components/AppText';
 import { Icon, IconCircle } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { EDD_GA_DAYS } from '../../domain/gestation';
-import { t } from '../../i18n';
+import { getLanguage, t } from '../../i18n';
 
-const FONT_SIZE_RATIO = 0.235;
+/** Relative to the ring's size. "32w4d" needs a smaller font than "32+4". */
+const FONT_SIZE_RATIOS = { id: 0.235, en: 0.21 };
 const LINE_HEIGHT_RATIO = 0.3;
 
 /** The gestational age in a ring, or an icon once the pregnancy has ended or is closed. */
@@ -21,7 +22,10 @@ export function GestationRing({ assessment: { status, gaDays, isLoss }, size, ca
       </ProgressRing>
     );
   }
-  const textStyle = { fontSize: size * FONT_SIZE_RATIO, lineHeight: size * LINE_HEIGHT_RATIO };
+  const textStyle = {
+    fontSize: size * FONT_SIZE_RATIOS[getLanguage()],
+    lineHeight: size * LINE_HEIGHT_RATIO,
+  };
   return (
     <ProgressRing progress={gaDays / EDD_GA_DAYS} size={size}>
       <AppText isBold allowFontScaling={false} style={textStyle}>

@@ -9,7 +9,7 @@ const PRIORITY_CHIPS = {
   highRisk: { labelKey: 'clinical.highRisk', tone: 'red', icon: 'warning' },
   krst: { labelKey: 'patients.filters.krst', tone: 'red' },
   pastEdd: { labelKey: 'patients.filters.pastEdd', tone: 'amber' },
-  dueSoon: { labelKey: 'patients.dueSoon', tone: 'primary' },
+  dueSoon: { labelKey: 'patients.filters.dueSoon', tone: 'primary' },
 };
 
 export function getPriorityChipProps(priority) {

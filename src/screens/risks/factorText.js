@@ -23,6 +23,7 @@ function formatOrigin(period) {
 /** "TD 150/95 mmHg · 9 Jan 2027", "Belum diperiksa", or '' for a factor that was never marked. */
 export function formatFactorStatus({ state, risk, latest }) {
   if (state === 'not_set') return '';
+  if (risk?.source === 'manual') return `${formatOrigin(risk)}\n${formatDate(risk.detectedAt)}`;
   if (risk) return joinParts(formatOrigin(risk), formatUnbrokenDate(risk.detectedAt));
   const hasValue = latest && typeof latest.value !== 'boolean';
   return joinParts(t(`clinical.factorStates.${state}`), hasValue && formatMeasurement(latest));
