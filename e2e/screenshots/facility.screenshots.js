@@ -86,17 +86,18 @@ test('facility admin', async ({ page, midwife, createAccount, captureScreen }) =
 
 test('facility admin without patients', async ({ page, context, createAccount, captureScreen }) => {
   // A handler that never answers keeps the request pending.
-  const pendingRoute = new Promise((resolve) =>
-    page.route('**/patients/search', resolve, { times: 1 }),
-  );
+  await page.route('**/patients/search', () => {});
   await signIn(page, await createAccount({ role: 'admin' }));
   await captureScreen('facility-admin-loading');
-  await (await pendingRoute).abort();
+  await page.route('**/patients/search', (route) => route.abort());
+  await page.reload();
+  await findText(page, t('errors.network')).waitFor();
   await captureScreen('facility-admin-error');
   await context.setOffline(true);
   await page.getByRole('radio', { name: t('facility.directory.filters.archived') }).click();
   await captureScreen('facility-admin-offline');
   await context.setOffline(false);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.reload();
   await findText(page, t('facility.directory.empty.active.title')).waitFor();
   await captureScreen('facility-admin-empty');

@@ -128,7 +128,7 @@ export const accounts = {
       other:
         '%{count} records have not been sent. They stay on this phone and are sent when you sign in here again.',
     },
-    cache: 'Data that is already on the server is removed from this phone until you sign in again.',
+    cache: 'Everything already sent stays on the server. Only this phone’s copy is removed.',
     offline: 'You are offline. Signing in again needs a connection.',
   },
   about,

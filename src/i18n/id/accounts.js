@@ -122,7 +122,7 @@ export const accounts = {
     question: 'Keluar dari Purnama?',
     pending:
       '%{count} catatan belum terkirim. Catatan itu tetap ada di HP ini dan dikirim saat Anda masuk lagi di sini.',
-    cache: 'Data yang sudah ada di server dihapus dari HP ini sampai Anda masuk lagi.',
+    cache: 'Data yang sudah terkirim tetap ada di server. Hanya salinannya di HP ini yang dihapus.',
     offline: 'Sekarang tidak ada sinyal. Untuk masuk lagi, Anda perlu internet.',
   },
   about,
