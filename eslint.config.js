@@ -25,9 +25,14 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'server/', 'src/api/generated/', 'test-results/']),
   expoConfig,
   {
-    // These rules parse every imported package, which takes most of the lint time.
+    // The import rules otherwise parse every imported package, which takes most of the lint time.
     settings: { 'import/ignore': ['node_modules'] },
-    rules: { 'no-shadow': 'error', 'prefer-const': 'error', 'no-nested-ternary': 'error' },
+    rules: {
+      'import/named': 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      'no-nested-ternary': 'error',
+    },
   },
   {
     files: ['index.js', 'src/**'],

@@ -2,7 +2,7 @@ import { answerDialog, findText, pickDateTime, pressButton } from './support/con
 import { expect, test } from './support/fixtures';
 import { openPatient } from './support/patients';
 import { callApi, fetchRecords, getRelativeInstant, seedEpisode } from './support/records';
-import { fillMeasurements, openNewSession, saveSession } from './support/sessions';
+import { fillMeasurements, openNewSession } from './support/sessions';
 import { signIn, submitSignIn } from './support/signIn';
 import { createConflict, createDuplicate, createRejection } from './support/syncScenarios';
 
@@ -61,7 +61,7 @@ test('sync: a rejected session reopens with its message and is sent once correct
   await pressButton(page, 'Correct');
   await expect(findText(page, 'The pregnancy had already ended by then.')).toBeVisible();
   await pickDateTime(page, 'Session time', getRelativeInstant(-5));
-  await saveSession(page, {});
+  await pressButton(page, 'Save amendment');
 
   await expect.poll(() => fetchSessionFields(midwife)).toEqual([{ weightKg: 61 }]);
 });
