@@ -107,7 +107,7 @@ def serve_api(port: int) -> None:
 
 @cli.command("worker")
 def start_worker() -> None:
-    run_worker(settings, create_fake_gateways(store_message), has_beat=False)
+    run_worker(settings, create_fake_gateways(store_message))
 
 
 if __name__ == "__main__":

@@ -80,10 +80,9 @@ def create_worker_app(settings: Settings, gateways: Gateways) -> Celery:
     return celery
 
 
-def run_worker(settings: Settings, gateways: Gateways, *, has_beat: bool = True) -> None:
+def run_worker(settings: Settings, gateways: Gateways) -> None:
     celery = create_worker_app(settings, gateways)
-    if has_beat:
-        # A daemon thread ends with the worker. The process that `--beat` forks survives a kill.
-        # Both tasks are idempotent, so the schedule needs no state file and no single instance.
-        Thread(target=Service(celery, scheduler_cls=Scheduler).start, daemon=True).start()
+    # A daemon thread ends with the worker. The process that `--beat` forks survives a kill.
+    # Both tasks are idempotent, so the schedule needs no state file and no single instance.
+    Thread(target=Service(celery, scheduler_cls=Scheduler).start, daemon=True).start()
     celery.worker_main(["--quiet", "worker", "--pool=threads", "--concurrency=4"])
