@@ -11,7 +11,13 @@ import {
   openPatient,
   searchPatients,
 } from './support/patients';
-import { fetchRecords, getRelativeDate, getRelativeInstant, seedEpisode } from './support/records';
+import {
+  buildAncPayload,
+  fetchRecords,
+  getRelativeDate,
+  getRelativeInstant,
+  seedEpisode,
+} from './support/records';
 import { recordAncSession } from './support/sessions';
 import { signIn } from './support/signIn';
 
@@ -70,8 +76,8 @@ test('acceptance 4: age 38 and height 143 cm give two factors with their values'
 
 test('acceptance 11: archiving and restoring keeps every session', async ({ page, midwife }) => {
   const sessions = [
-    { type: 'ANC', date: getRelativeInstant(-30), fields: { bpSys: 112, bpDia: 72 } },
-    { type: 'ANC', date: getRelativeInstant(-2), fields: { bpSys: 124, bpDia: 82 } },
+    buildAncPayload(-30, { bpSys: 112, bpDia: 72 }),
+    buildAncPayload(-2, { bpSys: 124, bpDia: 82 }),
   ];
   await seedEpisode(midwife, { sessions });
   await signIn(page, midwife);
@@ -150,7 +156,7 @@ test('patients: a known NIK starts her next pregnancy with what was typed', asyn
       lmp: getRelativeDate(-640),
       outcome: { type: 'live_birth', date: getRelativeDate(-360) },
     },
-    sessions: [{ type: 'ANC', date: getRelativeInstant(-400), fields: { hbGdl: 9 } }],
+    sessions: [buildAncPayload(-400, { hbGdl: 9 })],
   });
   await signIn(page, midwife);
   await openTab(page, 'Patients');

@@ -2,7 +2,6 @@ import { t } from '../src/i18n';
 import { findText, pickDateTime, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
-  buildAncPayload,
   openProgress,
   openSeededPatient,
   printDocument,
@@ -10,7 +9,7 @@ import {
   shareLetter,
   shareRecord,
 } from './support/progress';
-import { fetchRecords, getRelativeInstant, seedEpisode } from './support/records';
+import { buildAncPayload, fetchRecords, getRelativeInstant, seedEpisode } from './support/records';
 import { openNewSession, saveSession } from './support/sessions';
 
 const buildSevereSession = () => buildAncPayload(0, { bpSys: 170, bpDia: 110 });

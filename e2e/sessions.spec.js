@@ -1,14 +1,14 @@
 import { chooseMenuAction, fillFields, findText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { findPatientRow, openPatient } from './support/patients';
-import { fetchRecords, getRelativeInstant, seedEpisode } from './support/records';
+import { buildAncPayload, fetchRecords, seedEpisode } from './support/records';
 import { fillMeasurements, openNewSession, recordAncSession, submitForm } from './support/sessions';
 import { signIn } from './support/signIn';
 
 const PATIENT_NAME = 'Siti Rahmawati';
 
 async function openSeededPatient(page, midwife, ancFields) {
-  const sessions = ancFields && [{ type: 'ANC', date: getRelativeInstant(-7), fields: ancFields }];
+  const sessions = ancFields && [buildAncPayload(-7, ancFields)];
   await seedEpisode(midwife, { sessions });
   await signIn(page, midwife);
   await openPatient(page, PATIENT_NAME);
@@ -88,7 +88,7 @@ test("a colleague reads an amendment's author, values and reason", async ({
   const { facilityId } = midwife.account.user;
   const colleague = await createAccount({ name: 'Rina Marlina', facilityId });
   await seedEpisode(midwife, {
-    sessions: [{ type: 'ANC', date: getRelativeInstant(-7), fields: { bpSys: 150, bpDia: 80 } }],
+    sessions: [buildAncPayload(-7, { bpSys: 150, bpDia: 80 })],
   });
   await signIn(secondPage, colleague);
   await findText(secondPage, 'Whole facility').click();

@@ -1,7 +1,8 @@
 // Records as the store holds them. The defaults are a woman of 27 without a risk factor, who is
 // at 31w5d on the default clock.
+import { getDateAtGaDays } from '../../src/domain/gestation';
 import { assessEpisode } from '../../src/domain/assessPregnancy';
-import { toCalendarDate } from '../../src/domain/calendarDates';
+import { addDays, toCalendarDate } from '../../src/domain/calendarDates';
 
 function formatId(number) {
   return `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -10,6 +11,8 @@ function formatId(number) {
 export const MIDWIFE_ID = formatId(1);
 export const PATIENT_ID = formatId(2);
 export const PREGNANCY_ID = formatId(3);
+
+const DEFAULT_GA_DAYS = 222;
 
 let lastIdNumber = 100;
 
@@ -83,6 +86,14 @@ export function buildSession(overrides) {
     amendments: [],
   };
   return buildPregnancyChild('session', defaults, overrides);
+}
+
+/** Returns ANC sessions of the default pregnancy from `{ [gaDays]: fields }`, oldest first. */
+export function buildAncSessions(fieldsByGaDays) {
+  return Object.entries(fieldsByGaDays).map(([gaDays, fields]) => {
+    const date = getDateAtGaDays(buildPregnancy(), Number(gaDays));
+    return buildSession({ date: buildInstant('09:00', date), fields });
+  });
 }
 
 export function buildObservation(overrides) {
@@ -161,8 +172,10 @@ export function buildEpisode({ patient, pregnancy, ...records } = {}) {
   };
 }
 
-/** Returns the caseload entry of `buildEpisode(content)` on the default clock. */
-export function buildEntry(content) {
-  const episode = buildEpisode(content);
-  return { episode, assessment: assessEpisode(episode, buildClock()) };
+/** Returns the caseload entry of an episode at `gaDays` on the default clock; null is undated. */
+export function buildEntry({ gaDays = DEFAULT_GA_DAYS, pregnancy, ...content } = {}) {
+  const clock = buildClock();
+  const lmp = gaDays === null ? null : addDays(clock.today, -gaDays);
+  const episode = buildEpisode({ ...content, pregnancy: { lmp, ...pregnancy } });
+  return { episode, assessment: assessEpisode(episode, clock) };
 }

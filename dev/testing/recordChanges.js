@@ -1,11 +1,6 @@
 /** Builders of valid arguments for `saveChanges`, dated relative to now. */
+import { getRelativeDate, getInstantHoursAgo } from './relativeDates';
 import { randomInt, randomUUID } from 'node:crypto';
-
-const HOUR_MS = 60 * 60 * 1000;
-
-export const getInstantHoursAgo = (hours) => new Date(Date.now() - hours * HOUR_MS).toISOString();
-
-export const getDateDaysAgo = (days) => getInstantHoursAgo(days * 24).slice(0, 10);
 
 export const buildCreate = (recordType, content) => ({ recordType, id: randomUUID(), content });
 
@@ -14,16 +9,16 @@ export function buildRegistration(patientContent, pregnancyContent) {
   const patient = buildCreate('patient', {
     name: 'Siti Aminah',
     nik: `3201${randomInt(1e11, 1e12)}`,
-    dob: getDateDaysAgo(28 * 365),
+    dob: getRelativeDate(-28 * 365),
     ...patientContent,
   });
   const pregnancy = buildCreate('pregnancy', {
     patientId: patient.id,
-    registeredOn: getDateDaysAgo(30),
+    registeredOn: getRelativeDate(-30),
     gravida: 1,
     para: 0,
     abortus: 0,
-    lmp: getDateDaysAgo(270),
+    lmp: getRelativeDate(-270),
     ...pregnancyContent,
   });
   return [patient, pregnancy];

@@ -1,3 +1,4 @@
+import { getInstantMinutesAgo } from '../../dev/testing/relativeDates';
 import { t } from '../../src/i18n';
 import {
   answerDialog,
@@ -7,7 +8,6 @@ import {
 } from '../support/controls';
 import {
   findNewbornCard,
-  getInstantMinutesAgo,
   openLabour,
   recordObservation,
   seedLabour,

@@ -1,14 +1,13 @@
 import { t } from '../../src/i18n';
 import { openTab, pressButton } from '../support/controls';
 import { chooseFilter, findPatientRow } from '../support/patients';
+import { openProgress, openSeededPatient, printDocument, shareRecord } from '../support/progress';
 import {
   buildAncPayload,
-  openProgress,
-  openSeededPatient,
-  printDocument,
-  shareRecord,
-} from '../support/progress';
-import { getRelativeDate, getRelativeInstant, seedEpisode } from '../support/records';
+  getRelativeDate,
+  getRelativeInstant,
+  seedEpisode,
+} from '../support/records';
 import { test } from '../support/screenshots';
 import { recordAncSession } from '../support/sessions';
 import { signIn } from '../support/signIn';

@@ -1,8 +1,7 @@
 // Arguments for `seedEpisode`.
 import { randomUUID } from 'node:crypto';
 
-import { buildAncPayload } from '../support/progress';
-import { getRelativeDate, getRelativeInstant } from '../support/records';
+import { buildAncPayload, getRelativeDate, getRelativeInstant } from '../support/records';
 
 export const LONG_NAME = 'Raden Ayu Siti Nurhaliza Kusumawardhani Prameswari Wulandari';
 

@@ -3,14 +3,13 @@ import { getFieldLabel } from '../../src/i18n/clinicalText';
 import { fillFields, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import {
-  buildAncPayload,
   openProgress,
   openSeededPatient,
   printDocument,
   saveReferral,
   shareLetter,
 } from '../support/progress';
-import { getRelativeInstant } from '../support/records';
+import { buildAncPayload, getRelativeInstant } from '../support/records';
 import { test } from '../support/screenshots';
 import {
   buildDeliveredCase,

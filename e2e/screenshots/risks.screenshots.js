@@ -1,19 +1,20 @@
 import { t } from '../../src/i18n';
 import { findText, pressButton } from '../support/controls';
 import { openPatient } from '../support/patients';
-import { getRelativeDate, getRelativeInstant, seedEpisode } from '../support/records';
+import {
+  buildAncPayload,
+  getRelativeDate,
+  getRelativeInstant,
+  seedEpisode,
+} from '../support/records';
 import { test } from '../support/screenshots';
 import { signIn } from '../support/signIn';
 
 test('risk factors', async ({ page, midwife, captureScreen }) => {
   const { patient } = await seedEpisode(midwife, {
     sessions: [
-      { type: 'ANC', date: getRelativeInstant(-63), fields: { hbGdl: 10.2, muacCm: 23 } },
-      {
-        type: 'ANC',
-        date: getRelativeInstant(0),
-        fields: { bpSys: 150, bpDia: 95, muacCm: 24, hbsagResult: 'reactive' },
-      },
+      buildAncPayload(-63, { hbGdl: 10.2, muacCm: 23 }),
+      buildAncPayload(0, { bpSys: 150, bpDia: 95, muacCm: 24, hbsagResult: 'reactive' }),
     ],
     manualRisks: [
       { code: 'chronic_hypertension', active: true, detectedAt: getRelativeInstant(-63) },

@@ -2,7 +2,13 @@ import { t } from '../../src/i18n';
 import { getFieldLabel } from '../../src/i18n/clinicalText';
 import { findText, openTab, pickDateTime, pressButton } from '../support/controls';
 import { findPatientRow, openPatient } from '../support/patients';
-import { getRelativeDate, getRelativeInstant, seedEpisode, seedRecord } from '../support/records';
+import {
+  buildAncPayload,
+  getRelativeDate,
+  getRelativeInstant,
+  seedEpisode,
+  seedRecord,
+} from '../support/records';
 import { denyNotifications } from '../support/schedule';
 import { test } from '../support/screenshots';
 import { signIn } from '../support/signIn';
@@ -14,8 +20,6 @@ const buildVisit = (dayOffset, time, overrides) => ({
   dueAt: getRelativeInstant(dayOffset, time),
   ...overrides,
 });
-
-const buildAncSession = (fields) => ({ type: 'ANC', date: getRelativeInstant(0, '08:00'), fields });
 
 function seedPatient(midwife, name, gaDays, { pregnancy, ...records } = {}) {
   return seedEpisode(midwife, {
@@ -31,7 +35,7 @@ function seedPostnatalPatient(midwife, postnatalDay, visits) {
 }
 
 async function seedExaminedPatient(midwife, visits) {
-  const sessions = [buildAncSession({ bpSys: 118, bpDia: 76 })];
+  const sessions = [buildAncPayload(0, { bpSys: 118, bpDia: 76 }, '08:00')];
   const episode = await seedPatient(midwife, 'Siti Rahmawati', 228, { sessions, visits });
   const { id: sessionId, pregnancyId } = episode.sessions[0];
   await seedRecord(
@@ -52,7 +56,7 @@ async function seedWorkingDay(midwife) {
 async function seedUrgentPatients(midwife) {
   const observation = { id: crypto.randomUUID(), observedAt: getRelativeInstant(0), dilationCm: 5 };
   await seedPatient(midwife, LONG_NAME, 240, {
-    sessions: [buildAncSession({ bpSys: 170, bpDia: 112, hbGdl: 6.5 })],
+    sessions: [buildAncPayload(0, { bpSys: 170, bpDia: 112, hbGdl: 6.5 }, '08:00')],
     visits: [buildVisit(-2), buildVisit(-20), buildVisit(0, '15:00', { notes: 'Cek ulang Hb' })],
   });
   await seedPatient(midwife, 'Fitri Handayani', 275, {

@@ -1,16 +1,11 @@
+import { getInstantMinutesAgo } from '../../dev/testing/relativeDates';
 import { randomUUID } from 'node:crypto';
-
-import { startOfMinute, subMinutes } from 'date-fns';
 
 import { t } from '../../src/i18n';
 import { pressButton } from './controls';
 import { openPatient } from './patients';
 import { callApi, getRelativeDate, seedEpisode } from './records';
 import { fillMeasurements, submitForm } from './sessions';
-
-export function getInstantMinutesAgo(minuteCount) {
-  return subMinutes(startOfMinute(new Date()), minuteCount).toISOString();
-}
 
 function buildObservation([minutesAgo, values]) {
   return { id: randomUUID(), observedAt: getInstantMinutesAgo(minutesAgo), ...values };

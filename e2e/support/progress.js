@@ -2,13 +2,8 @@ import { t } from '../../src/i18n';
 import { getFieldLabel } from '../../src/i18n/clinicalText';
 import { fillFields, pressButton } from './controls';
 import { openPatient } from './patients';
-import { getRelativeInstant, seedEpisode } from './records';
+import { seedEpisode } from './records';
 import { signIn } from './signIn';
-
-/** Returns the payload of an ANC session `dayOffset` days from today. */
-export function buildAncPayload(dayOffset, fields) {
-  return { type: 'ANC', date: getRelativeInstant(dayOffset), fields };
-}
 
 /** Seeds an episode with `content`, signs in and opens her Patient Detail. */
 export async function openSeededPatient(page, midwife, content) {

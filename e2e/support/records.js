@@ -1,15 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { addDays, format } from 'date-fns';
+import { getRelativeDate, getRelativeInstant } from '../../dev/testing/relativeDates';
 
-/** Returns the local calendar date `dayOffset` days from today. */
-export function getRelativeDate(dayOffset) {
-  return format(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
-}
+export { getRelativeDate, getRelativeInstant };
 
-/** Returns the instant of the local `time` on that date. Tests start between 10:00 and 11:00. */
-export function getRelativeInstant(dayOffset, time = '09:00') {
-  return new Date(`${getRelativeDate(dayOffset)}T${time}`).toISOString();
+/** Returns the payload of an ANC session `dayOffset` days from today. */
+export function buildAncPayload(dayOffset, fields, time) {
+  return { type: 'ANC', date: getRelativeInstant(dayOffset, time), fields };
 }
 
 export async function callApi({ accessToken }, method, path, body) {

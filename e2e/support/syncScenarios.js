@@ -1,7 +1,7 @@
 import { t } from '../../src/i18n';
 import { fillFields, openTab, pressButton } from './controls';
 import { addPatient, openPatient } from './patients';
-import { callApi, getRelativeDate, getRelativeInstant, seedEpisode } from './records';
+import { buildAncPayload, callApi, getRelativeDate, seedEpisode } from './records';
 import { fillMeasurements, recordAncSession, submitForm } from './sessions';
 import { signIn } from './signIn';
 
@@ -28,7 +28,7 @@ export async function openSyncScreen(page) {
 
 /** She amends BP 120/80 to 150/95 offline, while her colleague amends it to 130/85. */
 export async function createConflict(page, midwife, colleague) {
-  const session = { type: 'ANC', date: getRelativeInstant(-1), fields: { bpSys: 120, bpDia: 80 } };
+  const session = buildAncPayload(-1, { bpSys: 120, bpDia: 80 });
   const { patient, sessions } = await seedEpisode(midwife, { sessions: [session] });
   await signIn(page, midwife);
   await openPatient(page, patient.name);
@@ -56,7 +56,7 @@ export async function createDuplicate(page, midwife, colleague) {
   await page.context().setOffline(true);
   await addPatient(page, { nik: NIK, lmp });
   await recordAncSession(page, { weightKg: 61 });
-  const session = { type: 'ANC', date: getRelativeInstant(-1), fields: { hbGdl: 12 } };
+  const session = buildAncPayload(-1, { hbGdl: 12 });
   await seedEpisode(colleague, { patient: { nik: NIK }, pregnancy: { lmp }, sessions: [session] });
   await reconnectWithAttention(page);
 }

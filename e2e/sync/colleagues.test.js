@@ -1,11 +1,7 @@
+import { getRelativeDate, getInstantHoursAgo } from '../../dev/testing/relativeDates';
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildRegistration,
-  buildSessionCreate,
-  getDateDaysAgo,
-  getInstantHoursAgo,
-} from '../../dev/testing/recordChanges';
+import { buildRegistration, buildSessionCreate } from '../../dev/testing/recordChanges';
 import { waitForState } from '../../dev/testing/waitForState';
 import { fetchServerRecords, setUpServer, syncPhones } from './support/facility';
 
@@ -155,7 +151,7 @@ describe('two offline phones that register one NIK with a session each', () => {
   });
 
   test('ask separately about pregnancies whose due dates are months apart', async () => {
-    await registerWithSession(second, {}, { lmp: getDateDaysAgo(60) });
+    await registerWithSession(second, {}, { lmp: getRelativeDate(-60) });
 
     await confirmSameWoman();
 

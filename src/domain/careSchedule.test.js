@@ -1,5 +1,5 @@
-import { buildAncSessions } from '../../dev/testing/ancBuilders';
 import {
+  buildAncSessions,
   buildClock,
   buildEpisode,
   buildInstant,

@@ -1,5 +1,9 @@
-import { buildEntry } from '../../dev/testing/caseloadEntries';
-import { buildLabour, buildReferral, buildSession } from '../../dev/testing/recordBuilders';
+import {
+  buildEntry,
+  buildLabour,
+  buildReferral,
+  buildSession,
+} from '../../dev/testing/recordBuilders';
 import { PATIENT_FILTERS } from './patientFilters';
 
 const severeAnaemia = buildSession({ fields: { hbGdl: 6 } });

@@ -1,6 +1,6 @@
+import { buildEntry } from '../../dev/testing/recordBuilders';
 import * as fc from 'fast-check';
 
-import { buildEntry } from '../../dev/testing/caseloadEntries';
 import { createPatientListSelector } from './patientLists';
 import { SORT_ORDERS, sortPatients } from './patientSorting';
 

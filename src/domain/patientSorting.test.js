@@ -1,5 +1,5 @@
-import { buildEntry } from '../../dev/testing/caseloadEntries';
 import {
+  buildEntry,
   buildLabour,
   buildManualRisk,
   buildReferral,

@@ -1,10 +1,7 @@
+import { getInstantHoursAgo } from '../../dev/testing/relativeDates';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 
-import {
-  buildCreate,
-  buildRegistration,
-  getInstantHoursAgo,
-} from '../../dev/testing/recordChanges';
+import { buildCreate, buildRegistration } from '../../dev/testing/recordChanges';
 import { pressButton } from '../../dev/testing/renderScreen';
 import { signInOffline } from '../../dev/testing/testSignIn';
 import { App } from '../App';

@@ -1,9 +1,8 @@
+import { getRelativeDate, getInstantHoursAgo } from '../../dev/testing/relativeDates';
 import {
   buildCreate,
   buildRegistration,
   buildSessionCreate,
-  getDateDaysAgo,
-  getInstantHoursAgo,
 } from '../../dev/testing/recordChanges';
 import { signInOffline } from '../../dev/testing/testSignIn';
 import {
@@ -133,7 +132,7 @@ describe('with a closed pregnancy that was registered later', () => {
   let closedPregnancy;
 
   beforeEach(async () => {
-    const dates = { registeredOn: getDateDaysAgo(2), closedOn: getDateDaysAgo(1) };
+    const dates = { registeredOn: getRelativeDate(-2), closedOn: getRelativeDate(-1) };
     closedPregnancy = buildCreate('pregnancy', { ...pregnancy.content, ...dates });
     await saveChanges([closedPregnancy]);
   });

@@ -1,11 +1,8 @@
+import { getRelativeDate } from '../../../dev/testing/relativeDates';
 import { screen } from '@testing-library/react-native';
 
 import { PagerView } from '../../../dev/preview/fakes/PagerView';
-import {
-  buildRegistration,
-  buildSessionCreate,
-  getDateDaysAgo,
-} from '../../../dev/testing/recordChanges';
+import { buildRegistration, buildSessionCreate } from '../../../dev/testing/recordChanges';
 import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
 import { signInOffline } from '../../../dev/testing/testSignIn';
 import { saveChanges } from '../../store/recordsStore';
@@ -34,7 +31,7 @@ test('an alert leads to the referral form', async () => {
 });
 
 test('after day 308 a prompt leads to the outcome form', async () => {
-  const navigationRef = await openPatient({ pregnancyContent: { lmp: getDateDaysAgo(310) } });
+  const navigationRef = await openPatient({ pregnancyContent: { lmp: getRelativeDate(-310) } });
 
   await pressButton('Record outcome');
 

@@ -1,10 +1,10 @@
+import { getInstantHoursAgo } from '../../../dev/testing/relativeDates';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildCreate,
   buildRegistration,
   buildSessionCreate,
-  getInstantHoursAgo,
 } from '../../../dev/testing/recordChanges';
 import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
 import { signInOffline } from '../../../dev/testing/testSignIn';

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
-import { buildAncSessions } from '../../../dev/testing/ancBuilders';
-import { buildClock, buildEpisode, buildLabour } from '../../../dev/testing/recordBuilders';
+import {
+  buildAncSessions,
+  buildClock,
+  buildEpisode,
+  buildLabour,
+} from '../../../dev/testing/recordBuilders';
 import { computeProgress } from '../../domain/progress';
 import { setLanguage } from '../../i18n';
 import { listPartographPanels } from './partographPanels';
