@@ -102,13 +102,21 @@ export function formatRiskTrigger({ trigger }) {
 }
 
 /** "Hipertensi berat: TD 170/110 mmHg" */
-export function formatAlert({ code, field, value }) {
+function formatAlert({ code, field, value }) {
   const name = t(`clinical.alerts.${code}`);
   if (!field || value === true) return name;
   const detail = SELF_DESCRIBING_FIELDS.includes(field)
     ? formatFieldValue(field, value)
     : formatMeasurement({ field, value });
   return `${name}: ${detail}`;
+}
+
+/** Returns one line per alert. A reading that raises several alerts is shown with the first. */
+export function formatAlerts(alerts) {
+  return alerts.map((alert) => {
+    const first = alerts.find(({ field, value }) => field === alert.field && value === alert.value);
+    return formatAlert(alert === first ? alert : { code: alert.code });
+  });
 }
 
 /** Returns a live finding's `{ title, advice }`: "Hipertensi" and "Periksa protein urine.". */

@@ -10,7 +10,7 @@ import { assessPregnancy } from '../domain/assessPregnancy';
 import { RISK_FACTORS } from '../domain/riskCatalogue';
 import {
   describeFinding,
-  formatAlert,
+  formatAlerts,
   formatFieldValue,
   formatPrompt,
   formatRiskChip,
@@ -119,7 +119,7 @@ test.each([
   [{ dangerSigns: ['convulsions'] }, 'Tanda bahaya: Kejang'],
   [{ isFhrNotHeard: true }, 'DJJ tidak terdengar'],
 ])('the alert of %j reads %s', (fields, expected) => {
-  expect(formatAlert(assessFields(fields).alerts[0])).toBe(expected);
+  expect(formatAlerts(assessFields(fields).alerts)[0]).toBe(expected);
 });
 
 test('a live finding has a title and advice', () => {
@@ -136,4 +136,14 @@ test.each([
   setLanguage('en');
 
   expect(formatPrompt({ code: 'past_edd', dayCount })).toBe(expected);
+});
+
+test('a reading that raises two alerts is shown once', () => {
+  setLanguage('id');
+  const { alerts } = assessFields({ bpSys: 170, bpDia: 112, proteinuria: '+2' });
+
+  expect(formatAlerts(alerts)).toEqual([
+    'Hipertensi berat: TD 170/112 mmHg',
+    'Hipertensi dengan protein urine',
+  ]);
 });

@@ -1,5 +1,5 @@
 import { getPregnancyPrompt } from '../domain/pregnancyStatus';
-import { formatAlert, formatRiskChip, formatRiskTrigger, getRiskName } from './clinicalText';
+import { formatAlerts, formatRiskChip, formatRiskTrigger, getRiskName } from './clinicalText';
 import { t } from './index';
 
 /** "Anemia: Hb 10,2 g/dL", unmasked. */
@@ -23,5 +23,5 @@ export function formatReferralReason(assessment) {
   const redRisks = risks.filter(
     (risk) => risk.severity === 'red' && !risk.isSensitive && !isCoveredByAlert(risk),
   );
-  return [...alerts.map(formatAlert), ...redRisks.map(formatRisk), ...eddLines].join('\n');
+  return [...formatAlerts(alerts), ...redRisks.map(formatRisk), ...eddLines].join('\n');
 }

@@ -6,7 +6,7 @@ import { EDD_GA_DAYS } from '../../domain/gestation';
 import { getLabourStage, listDueObservations } from '../../domain/partograph';
 import { findOpenLabour } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
-import { formatAlert } from '../../i18n/clinicalText';
+import { formatAlerts } from '../../i18n/clinicalText';
 import { formatGestationalAge, formatShortDate, formatTime, joinParts } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { SectionCard } from './SectionCard';
@@ -15,9 +15,9 @@ function AlertRow({ entry, ...rowProps }) {
   const alerts = entry.assessment.alerts.filter((alert) => !alert.isActedOn);
   return (
     <ListRow {...rowProps}>
-      {alerts.map((alert) => (
-        <AppText key={alert.code} variant="secondary" tone="red">
-          {formatAlert(alert)}
+      {formatAlerts(alerts).map((line) => (
+        <AppText key={line} variant="secondary" tone="red">
+          {line}
         </AppText>
       ))}
     </ListRow>

@@ -9,14 +9,14 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { SPACING, TONES } from '../../../constants/theme';
 import { t } from '../../../i18n';
-import { formatAlert } from '../../../i18n/clinicalText';
+import { formatAlerts } from '../../../i18n/clinicalText';
 
 /** "Refer now" until a referral is recorded. The findings stay until they are assessed again. */
 export function AlertCard({ pregnancyId, alerts }) {
   const navigation = useNavigation();
   if (alerts.length === 0) return null;
   if (alerts.every(({ isActedOn }) => isActedOn)) {
-    return <Banner tone="red" message={alerts.map(formatAlert).join('\n')} />;
+    return <Banner tone="red" message={formatAlerts(alerts).join('\n')} />;
   }
   return (
     <Card role="alert" style={styles.card}>
@@ -26,9 +26,9 @@ export function AlertCard({ pregnancyId, alerts }) {
           {t('clinical.referNow')}
         </AppText>
       </Row>
-      {alerts.map((alert) => (
-        <AppText key={alert.code} variant="label">
-          {formatAlert(alert)}
+      {formatAlerts(alerts).map((line) => (
+        <AppText key={line} variant="label">
+          {line}
         </AppText>
       ))}
       <Button
