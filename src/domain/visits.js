@@ -1,4 +1,7 @@
-import { HOUR_MS, isEarlier, toCalendarDate, toTimestamp } from './calendarDates';
+import { listValidSessions } from './measurements';
+import { getPregnancyEnd } from './pregnancyStatus';
+import { getKfCode } from './postnatal';
+import { countDays, HOUR_MS, isEarlier, toCalendarDate, toTimestamp } from './calendarDates';
 
 const MISSED_AFTER_MS = 24 * HOUR_MS;
 
@@ -25,12 +28,40 @@ export function listVisitsToCancel(visits, event) {
   );
 }
 
-/** Returns the earliest open visit of the session's type on the session's local date, or null. */
-export function findVisitForSession(visits, session, timeZone) {
+/** Returns the changes for `saveChanges` that cancel `listVisitsToCancel(visits, event)`. */
+export function buildVisitCancellations(visits, event) {
+  return listVisitsToCancel(visits, event).map((visit) => ({
+    record: visit,
+    content: { status: 'cancelled' },
+  }));
+}
+
+/** After the first session of a KF window, a visit in it is a follow-up with a date of its own. */
+function findKfVisit(episode, session, timeZone) {
+  const end = getPregnancyEnd(episode, timeZone);
+  if (!end) return null;
+  const getCode = (instant) => getKfCode(countDays(end.endedOn, toCalendarDate(instant, timeZone)));
+  const isInWindow = (instant) => getCode(instant) === getCode(session.date);
+  const isFollowUp = listValidSessions(episode.sessions, 'PNC').some(({ date }) =>
+    isInWindow(date),
+  );
+  return isFollowUp ? null : (episode.visits.find(({ dueAt }) => isInWindow(dueAt)) ?? null);
+}
+
+/**
+ * Returns the open visit that `session` completes, or null. That is the earliest one of its type on
+ * its local date. Without one, it is the latest missed ANC visit or the visit of the same KF window.
+ */
+export function findVisitForSession(episode, session, timeZone) {
   const sessionDate = toCalendarDate(session.date, timeZone);
-  const matchingVisits = visits
+  const getDueDate = (visit) => toCalendarDate(visit.dueAt, timeZone);
+  const visits = episode.visits
     .filter((visit) => isVisitOpen(visit) && visit.kind === session.type)
-    .filter((visit) => toCalendarDate(visit.dueAt, timeZone) === sessionDate)
     .sort((first, second) => toTimestamp(first.dueAt) - toTimestamp(second.dueAt));
-  return matchingVisits[0] ?? null;
+  const sameDayVisit = visits.find((visit) => getDueDate(visit) === sessionDate);
+  if (sameDayVisit) return sameDayVisit;
+  if (session.type === 'ANC') {
+    return visits.findLast((visit) => getDueDate(visit) < sessionDate) ?? null;
+  }
+  return findKfVisit({ ...episode, visits }, session, timeZone);
 }

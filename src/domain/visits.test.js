@@ -1,4 +1,5 @@
 import {
+  buildEpisode,
   buildClock,
   buildInstant,
   buildSession,
@@ -40,6 +41,10 @@ test.each([
   expect(listVisitsToCancel(visits, event).map(({ kind }) => kind)).toEqual(expected);
 });
 
+function findVisit(content, sessionOverrides) {
+  return findVisitForSession(buildEpisode(content), buildSession(sessionOverrides), timeZone);
+}
+
 test('a session finds the open visit of its type on its local date', () => {
   const visits = [
     { kind: 'PNC' },
@@ -48,7 +53,35 @@ test('a session finds the open visit of its type on its local date', () => {
     {},
   ].map(buildVisit);
 
-  expect(findVisitForSession(visits, buildSession({ date: buildInstant('06:00') }), timeZone)).toBe(
-    visits[3],
-  );
+  expect(findVisit({ visits }, { date: buildInstant('06:00') })).toBe(visits[3]);
+});
+
+describe('a session without a visit on its date', () => {
+  const buildVisits = (kind, dates) =>
+    dates.map((date) => buildVisit({ kind, dueAt: buildInstant('09:00', date) }));
+  // KF1 is 5 to 7 January, and KF2 is 8 to 12 January.
+  const pregnancy = { outcome: { type: 'live_birth', date: '2027-01-05' } };
+
+  test('finds the latest missed ANC visit', () => {
+    const visits = buildVisits('ANC', ['2026-12-10', '2027-01-07']);
+
+    expect(findVisit({ visits })).toBe(visits[1]);
+  });
+
+  test('does not find a later ANC visit', () => {
+    expect(findVisit({ visits: buildVisits('ANC', ['2027-01-10']) })).toBeNull();
+  });
+
+  test('finds the PNC visit of its KF window', () => {
+    const visits = buildVisits('PNC', ['2027-01-06', '2027-01-10', '2027-01-19']);
+
+    expect(findVisit({ pregnancy, visits }, { type: 'PNC' })).toBe(visits[1]);
+  });
+
+  test('does not find a follow-up visit in a KF window that has a session', () => {
+    const visits = buildVisits('PNC', ['2027-01-11']);
+    const sessions = [buildSession({ type: 'PNC', date: buildInstant('09:00', '2027-01-08') })];
+
+    expect(findVisit({ pregnancy, sessions, visits }, { type: 'PNC' })).toBeNull();
+  });
 });

@@ -2,7 +2,7 @@
 import { isUnderCare } from '../domain/agenda';
 import { isEarlier, toCalendarDate } from '../domain/calendarDates';
 import { getPregnancyStatus } from '../domain/pregnancyStatus';
-import { findVisitForSession, isVisitOpen, listVisitsToCancel } from '../domain/visits';
+import { buildVisitCancellations, findVisitForSession, isVisitOpen } from '../domain/visits';
 import { t } from '../i18n';
 import { diffContent } from '../services/records/fieldChanges';
 import { extractContent } from '../services/records/recordContent';
@@ -54,17 +54,10 @@ export function findReasonErrors({ session, content, reason }) {
   return isRequired && !reason ? [{ field: 'reason', code: 'reason_required' }] : [];
 }
 
-function buildCancellations(visits, event) {
-  return listVisitsToCancel(visits, event).map((visit) => ({
-    record: visit,
-    content: { status: 'cancelled' },
-  }));
-}
-
-function buildVisitCompletions({ visits }, session, visitId) {
+function buildVisitCompletions(episode, session, visitId) {
   const visit =
-    visits.find((candidate) => candidate.id === visitId && isVisitOpen(candidate)) ??
-    findVisitForSession(visits, session, readClock().timeZone);
+    episode.visits.find((candidate) => candidate.id === visitId && isVisitOpen(candidate)) ??
+    findVisitForSession(episode, session, readClock().timeZone);
   return visit ? [{ record: visit, content: { status: 'done', sessionId: session.id } }] : [];
 }
 
@@ -104,7 +97,7 @@ export function buildSessionUpdate(episode, { session, content, reason }) {
       content,
       reason: needsDefaultReason ? t('sessions.reason.rejected') : reason,
     },
-    ...(isNewDelivery ? buildCancellations(episode.visits, 'delivery') : []),
+    ...(isNewDelivery ? buildVisitCancellations(episode.visits, 'delivery') : []),
     ...(content.voided ? buildVisitReopenings(episode, session) : []),
     ...(content.voided === false ? buildVisitCompletions(episode, session) : []),
   ];
@@ -114,7 +107,7 @@ export function buildSessionUpdate(episode, { session, content, reason }) {
 export function buildOutcomeUpdate(episode, { pregnancy, outcome }) {
   return [
     { record: pregnancy, content: { outcome } },
-    ...buildCancellations(episode.visits, 'delivery'),
+    ...buildVisitCancellations(episode.visits, 'delivery'),
   ];
 }
 
@@ -122,6 +115,6 @@ export function buildOutcomeUpdate(episode, { pregnancy, outcome }) {
 export function buildClosure(episode, { pregnancy, closure }) {
   return [
     { record: pregnancy, content: closure },
-    ...buildCancellations(episode.visits, 'closure'),
+    ...buildVisitCancellations(episode.visits, 'closure'),
   ];
 }
