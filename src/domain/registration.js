@@ -1,5 +1,6 @@
 // One form edits a patient, her pregnancy and her history. Its values are flat, with `riskCodes`
 // for the manual factors.
+import { pickFields } from './pickFields';
 import { prefillNextPregnancy } from './nextPregnancy';
 import { getPregnancyStatus } from './pregnancyStatus';
 
@@ -25,10 +26,6 @@ export const PREGNANCY_FIELDS = [
   'hasPreviousCaesarean',
 ];
 const IDENTITY_FIELDS = ['name', 'nik', 'dob'];
-
-export function pickFields(source, fields) {
-  return Object.fromEntries(fields.map((field) => [field, source[field] ?? null]));
-}
 
 function buildValues(patient, pregnancy, riskCodes) {
   return {

@@ -1,12 +1,8 @@
 // The patient form's snapshot is `{ patientId, pregnancyId, patient, pregnancy, riskCodes }`: the
 // stored state when it opened, without the records that it creates.
+import { pickFields } from '../domain/pickFields';
 import { buildRiskActivation, buildRiskDeactivation } from '../domain/manualRiskChanges';
-import {
-  listActiveRiskCodes,
-  PATIENT_FIELDS,
-  pickFields,
-  PREGNANCY_FIELDS,
-} from '../domain/registration';
+import { listActiveRiskCodes, PATIENT_FIELDS, PREGNANCY_FIELDS } from '../domain/registration';
 import { buildClosure } from './sessionChanges';
 
 /** A patient has one open pregnancy, so the next one closes a postnatal `episode`. */

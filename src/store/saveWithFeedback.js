@@ -1,6 +1,7 @@
+import { pickFields } from '../domain/pickFields';
 import { t } from '../i18n';
 import { showSnackbar } from './feedbackStore';
-import { saveChanges } from './recordsStore';
+import { getRecord, saveChanges } from './recordsStore';
 
 /**
  * Runs the storage write of a one-tap action. A snackbar shows the optional `message` and `action`,
@@ -20,4 +21,20 @@ export async function runWithFeedback(writeData, message, action) {
 
 export function saveWithFeedback(changes, message, action) {
   return runWithFeedback(() => saveChanges(changes), message, action);
+}
+
+function buildUndoChange({ id, record, content, undoContent }) {
+  return {
+    record: getRecord(id ?? record.id),
+    content: undoContent ?? pickFields(record, Object.keys(content)),
+  };
+}
+
+/**
+ * Saves `changes` and offers to revert them, last first. The undo of an update sets the previous
+ * values, and that of a create sets its `undoContent`.
+ */
+export function saveWithUndo(changes, message) {
+  const undoChanges = () => saveWithFeedback(changes.map(buildUndoChange).reverse());
+  return saveWithFeedback(changes, message, { label: t('common.undo'), onPress: undoChanges });
 }

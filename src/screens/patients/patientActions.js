@@ -1,34 +1,21 @@
-import { listVisitsToCancel } from '../../domain/visits';
+import { buildVisitCancellations } from '../../domain/visits';
 import { t } from '../../i18n';
-import { saveWithFeedback } from '../../store/saveWithFeedback';
+import { saveWithFeedback, saveWithUndo } from '../../store/saveWithFeedback';
 
-/** `cancelledVisits` are planned again. They follow the patient, or the server would cancel them. */
-export function restorePatient(patient, cancelledVisits = []) {
-  const changes = [
-    { record: patient, content: { archived: false } },
-    ...cancelledVisits.map((visit) => ({ record: visit, content: { status: 'planned' } })),
-  ];
+export function restorePatient(patient) {
+  const changes = [{ record: patient, content: { archived: false } }];
   return saveWithFeedback(changes, t('patients.feedback.restored'));
 }
 
-/** Archives the patient and cancels her planned visits. The snackbar's undo reverts both. */
+/** Archives the patient and cancels her planned visits. */
 export function archivePatient({ patient, visits }) {
-  const plannedVisits = listVisitsToCancel(visits, 'archive');
-  const changes = [
-    ...plannedVisits.map((visit) => ({ record: visit, content: { status: 'cancelled' } })),
-    { record: patient, content: { archived: true } },
-  ];
-
-  function handleUndo() {
-    const cancelledVisits = plannedVisits.map((visit) => ({ ...visit, status: 'cancelled' }));
-    return restorePatient({ ...patient, archived: true }, cancelledVisits);
-  }
-
-  const message = t('patients.feedback.archived', { count: plannedVisits.length });
-  return saveWithFeedback(changes, message, { label: t('common.undo'), onPress: handleUndo });
+  const cancellations = buildVisitCancellations(visits, 'archive');
+  // The undo must restore the patient first, or the server would cancel her visits again.
+  const changes = [...cancellations, { record: patient, content: { archived: true } }];
+  return saveWithUndo(changes, t('patients.feedback.archived', { count: cancellations.length }));
 }
 
 export function reopenPregnancy(pregnancy) {
   const changes = [{ record: pregnancy, content: { closedOn: null, closureReason: null } }];
-  return saveWithFeedback(changes, t('patients.feedback.reopened'));
+  return saveWithUndo(changes, t('patients.feedback.reopened'));
 }

@@ -1,8 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMemo } from 'react';
 
 import { searchPatients, searchSimilarNames } from '../../domain/patientSearch';
 
-const DEBOUNCE_MS = 300;
 /** Similar names would not be seen below more exact matches than this. */
 const MAX_MATCH_COUNT_FOR_SIMILAR_NAMES = 20;
 
@@ -11,12 +11,7 @@ const MAX_MATCH_COUNT_FOR_SIMILAR_NAMES = 20;
  * similar names once typing has paused (`isSettled`). An empty query matches every entry.
  */
 export function usePatientSearch(entries, query) {
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-
+  const debouncedQuery = useDebouncedValue(query);
   const matches = useMemo(
     () => (query === '' ? entries : searchPatients(entries, query)),
     [entries, query],

@@ -7,31 +7,21 @@ import {
 import { t } from '../../i18n';
 import { getPlatform } from '../../services/platform';
 import { readClock } from '../../store/clockStore';
-import { getRecord } from '../../store/recordsStore';
-import { saveWithFeedback } from '../../store/saveWithFeedback';
+import { saveWithUndo, saveWithFeedback } from '../../store/saveWithFeedback';
 
 function createChangeContext(pregnancyId) {
   return { pregnancyId, now: readClock().now, createId: getPlatform().crypto.createId };
 }
 
-function buildUndoAction(records, content) {
-  return {
-    label: t('common.undo'),
-    onPress: () => saveWithFeedback(records.map(({ id }) => ({ record: getRecord(id), content }))),
-  };
-}
-
 export function markFactor(pregnancyId, code) {
-  const changes = [buildRiskActivation(code, createChangeContext(pregnancyId))];
+  const activation = buildRiskActivation(code, createChangeContext(pregnancyId));
   // A dismissed record is not a period of the factor, so a wrong tap leaves no history.
-  const undoAction = buildUndoAction(changes, { active: false, isDismissed: true });
-  return saveWithFeedback(changes, t('risks.feedback.marked'), undoAction);
+  const undoContent = { active: false, isDismissed: true };
+  return saveWithUndo([{ ...activation, undoContent }], t('risks.feedback.marked'));
 }
 
 export function clearFactor(activeRecords) {
-  const changes = activeRecords.map(buildRiskDeactivation);
-  const undoAction = buildUndoAction(activeRecords, { active: true });
-  return saveWithFeedback(changes, t('risks.feedback.cleared'), undoAction);
+  return saveWithUndo(activeRecords.map(buildRiskDeactivation), t('risks.feedback.cleared'));
 }
 
 /** It has no undo, because the undo of `markFactor` would also dismiss the suggestion. */

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAssessment } from '../../hooks/useAssessment';
 import { useEpisode } from '../../hooks/useEpisodes';
 import { NewSessionSheet } from '../sessions/NewSessionSheet';
-import { getSessionParams } from './visitActions';
+import { getSessionFormParams } from './visitActions';
 import { VisitActionSheet } from './VisitActionSheet';
 
 /** Reads the visit from the store, because a sync can change or remove it while the sheet is open. */
@@ -30,7 +30,7 @@ export function useVisitActions() {
   const [selection, setSelection] = useState(null);
 
   function startSession(item) {
-    const params = getSessionParams(item);
+    const params = getSessionFormParams(item);
     if (params) navigation.navigate('SessionForm', params);
     else setSelection({ visit: item.visit, isChoosingSessionType: true });
   }

@@ -1,8 +1,9 @@
+import { pickFields } from '../../../domain/pickFields';
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { zPatientContent, zPregnancyContent } from '../../../api/generated/schemas';
-import { PATIENT_FIELDS, pickFields, PREGNANCY_FIELDS } from '../../../domain/registration';
+import { PATIENT_FIELDS, PREGNANCY_FIELDS } from '../../../domain/registration';
 import { findRegistrationErrors } from '../../../domain/validation/registrationRules';
 import { zPhoneNumber } from '../../../hooks/formValidation';
 import { useRecordForm } from '../../../hooks/useRecordForm';
