@@ -1,4 +1,3 @@
-import { ApiError } from './ApiError';
 import { requestJson } from './requestJson';
 
 const CODE_URL_BY_PURPOSE = {
@@ -15,16 +14,10 @@ export const INVITATIONS_RESOURCE = {
   cacheName: 'lists',
 };
 
-/** Returns the calls for accounts and facilities. Any 5xx rejects as `server_unavailable`. */
+/** Returns the calls for accounts and facilities. */
 export function createAccountsApi(apiClient) {
-  async function sendRequest(method, url, data, config) {
-    try {
-      return await requestJson(apiClient, { method, url, data, ...config });
-    } catch (error) {
-      const { status } = error;
-      throw status >= 500 ? new ApiError({ code: 'server_unavailable', status }) : error;
-    }
-  }
+  const sendRequest = (method, url, data, config) =>
+    requestJson(apiClient, { method, url, data, ...config });
 
   return {
     requestCode: (purpose, body) => sendRequest('post', CODE_URL_BY_PURPOSE[purpose], body),

@@ -22,7 +22,10 @@ function isTokenRefused({ response }) {
   return response?.status === 401 && response.data?.code !== 'invalid_credentials';
 }
 
-/** Returns an axios instance that sends the access token and repeats a request once after a 401. */
+/**
+ * Returns an axios instance that sends the access token and repeats a request once after a 401.
+ * A response that arrives after the sign-out rejects, so that it cannot reach the next user.
+ */
 export function createUserClient(apiUrl, tokenSource) {
   const client = createAxiosInstance(apiUrl);
   client.interceptors.request.use((config) => {
@@ -36,6 +39,9 @@ export function createUserClient(apiUrl, tokenSource) {
     if (isTokenCurrent) await tokenSource.refreshTokens();
     return client.request({ ...error.config, isRetry: true });
   });
-  client.interceptors.response.use(null, throwApiError);
+  client.interceptors.response.use((response) => {
+    tokenSource.requireTokens();
+    return response;
+  }, throwApiError);
   return client;
 }

@@ -1,2 +1,2 @@
-export { ApiError } from './ApiError';
+export { ApiError, replaceErrorCode } from './ApiError';
 export { createPublicClient, createUserClient } from './clients';

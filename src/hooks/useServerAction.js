@@ -4,6 +4,11 @@ import { formatError } from '../i18n/format';
 import { showSnackbar } from '../store/feedbackStore';
 import { queryClient } from '../store/queryClient';
 
+function showFailure(error) {
+  // After `invalid_token` the user is signed out, and the snackbar could reach the next one.
+  if (error.code !== 'invalid_token') showSnackbar(formatError(error));
+}
+
 /**
  * Returns `{ runAction, isRunning, error }` for the async `action`. A snackbar explains its failure,
  * unless `hasSnackbar` is false.
@@ -14,7 +19,7 @@ export function useServerAction(action, { hasSnackbar = true } = {}) {
       mutationFn: action,
       // By default an offline mutation waits, and would run unseen on reconnect.
       networkMode: 'always',
-      onError: (failure) => hasSnackbar && showSnackbar(formatError(failure)),
+      onError: hasSnackbar ? showFailure : undefined,
     },
     queryClient,
   );

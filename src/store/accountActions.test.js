@@ -12,7 +12,8 @@ test('a password change that is answered after a sign-out leaves her signed out'
   };
   await signInOffline({ user: response.account.user });
 
-  await changePassword({ currentPassword: 'bulan sabit', newPassword: 'bulan purnama' });
+  const change = changePassword({ currentPassword: 'bulan sabit', newPassword: 'bulan purnama' });
 
+  await expect(change).rejects.toMatchObject({ code: 'invalid_token' });
   expect(useAuthStore.getState().status).toBe('signedOut');
 });

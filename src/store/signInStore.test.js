@@ -65,6 +65,16 @@ test.each([
   ['a captive portal', () => ({ status: 200, data: '<html>' }), 'cannot be reached'],
   ['a 500', requestFaults.returnServerError, 'The server has a problem'],
   [
+    'a database outage',
+    (config) => throwHttpError(config, 503, { code: 'service_unavailable' }),
+    'The server has a problem',
+  ],
+  [
+    'an expired code',
+    (config) => throwHttpError(config, 400, { code: 'code_expired' }),
+    'The code has expired. Ask for a new code.',
+  ],
+  [
     'an exhausted code',
     (config) => throwHttpError(config, 400, { code: 'code_exhausted' }),
     'wrong 5 times',

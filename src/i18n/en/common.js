@@ -72,6 +72,8 @@ export const common = {
     invalid_fields: 'Some entries are not valid. Check them and try again.',
     network: 'The server cannot be reached. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
+    server_error: 'The server has a problem. Try again in a few minutes.',
+    payload_too_large: 'This is too much to send at once. Shorten it and try again.',
     forbidden: 'Your account is not allowed to do this.',
     unexpected: 'Something went wrong. Try again.',
     save_failed: 'The phone could not store this. Free some storage space and try again.',

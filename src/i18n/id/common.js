@@ -72,6 +72,8 @@ export const common = {
     invalid_fields: 'Ada isian yang tidak sesuai. Periksa, lalu coba lagi.',
     network: 'Server tidak dapat dihubungi. Periksa sinyal, lalu coba lagi.',
     timeout: 'Server terlalu lama menjawab. Coba lagi.',
+    server_error: 'Server sedang bermasalah. Coba beberapa menit lagi.',
+    payload_too_large: 'Isian terlalu panjang untuk dikirim. Persingkat, lalu coba lagi.',
     forbidden: 'Akun Anda tidak berwenang melakukan ini.',
     unexpected: 'Terjadi kesalahan. Coba lagi.',
     save_failed: 'HP tidak dapat menyimpan. Kosongkan ruang penyimpanan, lalu coba lagi.',

@@ -81,7 +81,7 @@ export function PendingInvitations() {
         <Banner
           tone="amber"
           title={t('facility.invitations.loadFailed')}
-          message={formatError(error, 'errors.server_unavailable')}
+          message={formatError(error)}
           actions={[{ label: t('common.retry'), onPress: refreshMembers }]}
         />
       )}

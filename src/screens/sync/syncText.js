@@ -13,6 +13,7 @@ export function formatRecordName({ recordType, record }) {
 
 /** A sync failure without a `status` or a network code comes from the phone's storage. */
 export function formatSyncError(error) {
+  if (error.code === 'server_error') return t('sync.serverError');
   return formatError(error, error.status ? 'sync.serverError' : 'errors.save_failed');
 }
 

@@ -8,13 +8,13 @@ export function createTokenSource({ apiUrl, initialTokens, onRefresh, onRefusal 
   let tokens = initialTokens;
   let runningRefresh = null;
 
-  function getTokens() {
+  function requireTokens() {
     if (!tokens) throw new ApiError({ code: 'invalid_token', status: 401 });
     return tokens;
   }
 
   async function requestTokens() {
-    const { refreshToken } = getTokens();
+    const { refreshToken } = requireTokens();
     // The answer is obsolete after a sign-out, or after a password change has replaced the tokens.
     const isObsolete = () => tokens?.refreshToken !== refreshToken;
     try {
@@ -32,7 +32,8 @@ export function createTokenSource({ apiUrl, initialTokens, onRefresh, onRefusal 
   }
 
   return {
-    getAccessToken: () => getTokens().accessToken,
+    requireTokens,
+    getAccessToken: () => requireTokens().accessToken,
 
     /** Concurrent callers share one request, because a refresh token rotates on use. */
     refreshTokens() {
@@ -43,7 +44,7 @@ export function createTokenSource({ apiUrl, initialTokens, onRefresh, onRefusal 
     },
 
     revokeTokens: () =>
-      publicClient.post('/auth/logout', { refreshToken: getTokens().refreshToken }),
+      publicClient.post('/auth/logout', { refreshToken: requireTokens().refreshToken }),
 
     /** With null, every later call of this sign-in rejects. */
     setTokens(newTokens) {
