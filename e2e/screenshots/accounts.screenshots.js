@@ -72,6 +72,9 @@ test('registration', async ({ page, captureScreen }) => {
   await pressRow(page, t('accounts.registration.answers.existingFacility.title'));
   await captureScreen('accounts-registration-invitation');
   await pressButton(page, t('common.back'));
+  await pressRow(page, t('accounts.registration.answers.obstetrician.title'));
+  await captureScreen('accounts-registration-obstetrician');
+  await pressButton(page, t('common.back'));
   await pressRow(page, t('accounts.registration.answers.newFacility.title'));
   await captureScreen('accounts-registration');
   await pressButton(page, t('accounts.sendCode'));

@@ -64,10 +64,13 @@ export const accounts = {
     withNewFacility: 'New facility or practice',
     identity: 'About you',
     workplace: 'Where you work',
-    invitationHelp: 'No code yet? Ask your facility’s manager. Doctors ask the Purnama operator.',
+    invitationHelp: {
+      member: 'No code yet? Ask your facility’s manager.',
+      obstetrician: 'No code yet? Ask the Purnama operator of your consultation center.',
+    },
     existingAccountHelp:
       'Already have an account? Sign in, then enter the code under Profile › Facility.',
-    invitedStrHint: 'Required for midwives only.',
+    strHints: { member: 'Required for midwives only.', obstetrician: 'Optional.' },
     invitedHints: {
       phone: 'The number that received the invitation.',
       email: 'The address that received the invitation.',
@@ -152,6 +155,5 @@ export const accounts = {
     invalid_time_zone:
       'The phone’s time zone is not recognised. Choose a city in its date and time settings.',
     one_destination: 'Enter either a phone number or an e-mail address.',
-    server_unavailable: 'The server has a problem. Try again in a few minutes.',
   },
 };

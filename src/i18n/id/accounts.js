@@ -66,9 +66,12 @@ export const accounts = {
     withNewFacility: 'Faskes atau praktik baru',
     identity: 'Data diri',
     workplace: 'Tempat praktik',
-    invitationHelp: 'Belum punya? Minta ke pengelola faskes. Dokter meminta ke operator Purnama.',
+    invitationHelp: {
+      member: 'Belum punya kode? Minta ke pengelola faskes Anda.',
+      obstetrician: 'Belum punya kode? Minta ke operator Purnama di pusat konsultasi Anda.',
+    },
     existingAccountHelp: 'Sudah punya akun? Masuk, lalu isi kodenya di Profil › Faskes.',
-    invitedStrHint: 'Wajib untuk bidan saja.',
+    strHints: { member: 'Wajib untuk bidan saja.', obstetrician: 'Boleh dikosongkan.' },
     invitedHints: {
       phone: 'Nomor yang menerima undangan.',
       email: 'Alamat yang menerima undangan.',
@@ -146,6 +149,5 @@ export const accounts = {
     invalid_time_zone:
       'Zona waktu HP tidak dikenali. Pilih kota di pengaturan tanggal dan waktu HP.',
     one_destination: 'Isi salah satu: nomor HP atau e-mail.',
-    server_unavailable: 'Server sedang bermasalah. Coba beberapa menit lagi.',
   },
 };

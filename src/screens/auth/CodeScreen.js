@@ -20,6 +20,8 @@ import { PromptLink } from './PromptLink';
 import { ResendButton } from './ResendButton';
 import { SubmitButton } from './SubmitButton';
 
+const REFUSED_CODE_ERRORS = ['code_incorrect', 'code_expired', 'code_exhausted'];
+
 // An incomplete code is not sent, because it would use up one of the five attempts.
 const zCodeForm = z.object({
   code: z.string().refine((code) => code.length === CODE_LENGTH, 'code_incomplete'),
@@ -64,8 +66,18 @@ export function CodeScreen({ navigation, route }) {
   const isReset = purpose === 'passwordReset';
   const form = useValidatedForm({
     schema: isReset ? zResetForm : zCodeForm,
-    onSubmit: signInWithCode,
+    onSubmit: submitCode,
   });
+
+  async function submitCode(fields) {
+    try {
+      await signInWithCode(fields);
+    } catch (error) {
+      // A full field would ignore the next typed, pasted or autofilled code.
+      if (REFUSED_CODE_ERRORS.includes(error.code)) form.setValue('code', null);
+      throw error;
+    }
+  }
 
   function handleComplete() {
     if (isReset) {

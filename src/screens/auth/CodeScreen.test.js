@@ -39,6 +39,13 @@ test.each(['012345', '012 345', 'Kode Purnama Anda: 012345. Berlaku 10 menit.'])
   },
 );
 
+test('a wrong code empties the field for the next one', async () => {
+  await typeText('6-digit code', '012345');
+
+  expect(screen.getByText(/The code is wrong/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
 test('an incomplete code uses no attempt', async () => {
   await typeText('6-digit code', '01234');
   await pressButton('Sign in');

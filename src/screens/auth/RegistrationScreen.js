@@ -34,11 +34,11 @@ function buildSchema(hasInvitation, destinationType) {
     : schema.omit({ password: true });
 }
 
-function InvitationCard() {
+function InvitationCard({ invitee }) {
   return (
     <Card>
       <InvitationCodeField />
-      <Banner message={t('accounts.registration.invitationHelp')} />
+      <Banner message={t(`accounts.registration.invitationHelp.${invitee}`)} />
     </Card>
   );
 }
@@ -54,7 +54,7 @@ function FacilityCard() {
 }
 
 export function RegistrationScreen({ navigation, route }) {
-  const { hasInvitation } = route.params;
+  const { hasInvitation, isObstetrician } = route.params;
   const [destinationType, setDestinationType] = useState('phone');
   const form = useValidatedForm({
     schema: buildSchema(hasInvitation, destinationType),
@@ -65,6 +65,7 @@ export function RegistrationScreen({ navigation, route }) {
     },
   });
   useDiscardConfirmation(form);
+  const invitee = isObstetrician ? 'obstetrician' : 'member';
   const hintKey = hasInvitation ? 'accounts.registration.invitedHints' : 'accounts.codeHints';
 
   return (
@@ -74,11 +75,11 @@ export function RegistrationScreen({ navigation, route }) {
       subtitle={t(`accounts.registration.${hasInvitation ? 'withInvitation' : 'withNewFacility'}`)}
       submitLabel={t('accounts.sendCode')}
     >
-      {hasInvitation && <InvitationCard />}
+      {hasInvitation && <InvitationCard invitee={invitee} />}
       <Card title={t('accounts.registration.identity')}>
         <FullNameField />
         <StrNumberField
-          hint={hasInvitation ? t('accounts.registration.invitedStrHint') : undefined}
+          hint={hasInvitation ? t(`accounts.registration.strHints.${invitee}`) : undefined}
         />
       </Card>
       {!hasInvitation && <FacilityCard />}
@@ -87,7 +88,9 @@ export function RegistrationScreen({ navigation, route }) {
         <DestinationField type={destinationType} hint={t(`${hintKey}.${destinationType}`)} />
         {destinationType === 'email' && <NewPasswordField name="password" />}
       </Card>
-      {hasInvitation && <Banner message={t('accounts.registration.existingAccountHelp')} />}
+      {hasInvitation && !isObstetrician && (
+        <Banner message={t('accounts.registration.existingAccountHelp')} />
+      )}
     </FormScreen>
   );
 }

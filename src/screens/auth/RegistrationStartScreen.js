@@ -5,9 +5,14 @@ import { EmptyState } from '../../components/States';
 import { t } from '../../i18n';
 
 const ANSWERS = [
-  { name: 'existingFacility', icon: 'groups', tone: 'primary', hasInvitation: true },
-  { name: 'newFacility', icon: 'add-business', tone: 'green', hasInvitation: false },
-  { name: 'obstetrician', icon: 'medical-services', tone: 'accent', hasInvitation: true },
+  { name: 'existingFacility', icon: 'groups', tone: 'primary', params: { hasInvitation: true } },
+  { name: 'newFacility', icon: 'add-business', tone: 'green', params: { hasInvitation: false } },
+  {
+    name: 'obstetrician',
+    icon: 'medical-services',
+    tone: 'accent',
+    params: { hasInvitation: true, isObstetrician: true },
+  },
 ];
 
 /** Asks first, because a second facility of the same name would share no patients with the first. */
@@ -19,14 +24,14 @@ export function RegistrationStartScreen({ navigation }) {
         title={t('accounts.registration.question')}
         message={t('accounts.registration.explanation')}
       />
-      {ANSWERS.map(({ name, icon, tone, hasInvitation }) => (
+      {ANSWERS.map(({ name, icon, tone, params }) => (
         <Card key={name} isCompact>
           <ListRow
             icon={icon}
             tone={tone}
             title={t(`accounts.registration.answers.${name}.title`)}
             subtitle={t(`accounts.registration.answers.${name}.subtitle`)}
-            onPress={() => navigation.navigate('Registration', { hasInvitation })}
+            onPress={() => navigation.navigate('Registration', params)}
           />
         </Card>
       ))}
