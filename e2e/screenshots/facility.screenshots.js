@@ -62,6 +62,23 @@ test('facility members', async ({ page, context, midwife, createAccount, capture
   await captureScreen('facility-removal');
 });
 
+test('facility handover', async ({ page, midwife, colleague, captureScreen }) => {
+  const { patient } = await seedEpisode(colleague);
+  const query = new URLSearchParams({ successorId: midwife.account.user.id });
+  await callApi(midwife, 'DELETE', `/facility/members/${colleague.account.user.id}?${query}`);
+  await signIn(page, midwife);
+  await openProfileRow(page, t('common.tabs.Members'));
+  await pressRow(page, colleague.account.user.name);
+  await captureScreen('facility-handover-former-member');
+
+  await page.reload();
+  await openProfileRow(page, midwife.account.facility.name);
+  await captureScreen('facility-details-shared');
+  await pressRow(page, t('facility.handover.title'));
+  await findText(page, patient.name).waitFor();
+  await captureScreen('facility-handover');
+});
+
 test('facility admin', async ({ page, midwife, createAccount, captureScreen }) => {
   const facilityId = midwife.account.facility.id;
   const admin = await createAccount({ facilityId, role: 'admin', name: 'Budi Santoso' });

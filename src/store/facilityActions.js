@@ -1,3 +1,4 @@
+import { replaceErrorCode } from '../api';
 import { INVITATIONS_RESOURCE, PATIENT_DIRECTORY_KEY } from '../api/accountsApi';
 import { getAccountsApi, replaceSignIn } from './accountActions';
 import { refreshAccount, setAccount, useAuthStore } from './authStore';
@@ -9,16 +10,24 @@ const refreshInvitations = () => refreshQueries(INVITATIONS_RESOURCE.queryKey);
 /** Never rejects: without a connection the stored members and invitations stay. */
 export const refreshMembers = () => Promise.allSettled([refreshAccount(), refreshInvitations()]);
 
+const updateAccount = (changes) => setAccount({ ...useAuthStore.getState().account, ...changes });
+
+/** Another manager may have removed the chosen midwife, whom the refreshed members then omit. */
+function handleTransferError(error) {
+  refreshMembers();
+  throw replaceErrorCode(error, { not_found: 'successor_removed' });
+}
+
 export async function updateFacility(details) {
-  const { account } = useAuthStore.getState();
-  await setAccount({ ...account, facility: await getAccountsApi().updateFacility(details) });
+  await updateAccount({ facility: await getAccountsApi().updateFacility(details) });
 }
 
 /** For a former member, it only transfers the patients that she still owns. */
 export async function removeMember(memberId, successorId) {
-  const { account } = useAuthStore.getState();
-  const members = await getAccountsApi().removeMember(memberId, { successorId });
-  await setAccount({ ...account, members });
+  const members = await getAccountsApi()
+    .removeMember(memberId, { successorId })
+    .catch(handleTransferError);
+  await updateAccount({ members });
   // The server has changed the patients' owner and revoked the member's invitations.
   refreshQueries();
   syncNow();
@@ -31,8 +40,14 @@ export async function sendInvitation(invitation) {
 }
 
 export async function revokeInvitation(invitationId) {
-  // A 404 means that the invitee has just joined, so the members change as well.
-  await getAccountsApi().revokeInvitation(invitationId).finally(refreshMembers);
+  try {
+    await getAccountsApi().revokeInvitation(invitationId);
+  } catch (error) {
+    throw replaceErrorCode(error, { not_found: 'invitation_ended' });
+  } finally {
+    // After a 404 the invitee may have joined, so the members change as well.
+    await refreshMembers();
+  }
 }
 
 /** Moves the midwife to the inviting facility, and returns that facility. */
@@ -43,6 +58,7 @@ export async function acceptInvitation(acceptance) {
 }
 
 export async function transferPatient(patientId, ownerId) {
-  await getAccountsApi().updatePatientOwner(patientId, { ownerId });
+  await getAccountsApi().updatePatientOwner(patientId, { ownerId }).catch(handleTransferError);
+  syncNow();
   await refreshQueries(PATIENT_DIRECTORY_KEY);
 }

@@ -46,6 +46,7 @@ export const facility = {
   },
   handover: {
     title: 'Hand over patients',
+    subtitle: 'Change a patient’s midwife',
     submit: 'Hand over',
     explanation:
       'She is no longer a member. Any patients still in her name go to the midwife you choose.',
@@ -66,6 +67,7 @@ export const facility = {
     transferQuestion: 'Hand over this patient?',
     transferMessage: '%{midwife} takes over %{patient} and her planned visits.',
     transfer: 'Hand over',
+    transferring: 'Handing over the patient…',
     transferred: '%{patient} was handed over to %{midwife}',
     noSuccessor: 'There is no other midwife yet. Invite one under Members.',
     empty: {
@@ -82,6 +84,8 @@ export const facility = {
   errors: {
     already_member: 'She is already a member of this facility.',
     too_many_invitations: 'Too many invitations were sent. Try again in %{waitTime}.',
+    invitation_ended: 'This invitation was already used or revoked. Check the member list.',
+    successor_removed: 'That midwife is no longer a member. Choose another.',
     cannot_remove_self: 'You cannot remove yourself. Ask another manager.',
     facility_not_empty:
       'Your current facility has patients, unsent records or other members. Ask for an invitation to another number or e-mail, and register with it.',

@@ -40,13 +40,14 @@ export const facility = {
     explanation:
       'Aksesnya langsung berakhir. Catatannya tetap tersimpan, dan ia bisa diundang kembali.',
     unsentRecords:
-      'Minta ia sinkron dulu. Catatan yang masih di HP-nya tidak bisa dikirim setelah ia dikeluarkan.',
+      'Pastikan semua catatannya sudah terkirim. Setelah dikeluarkan, ia tidak bisa mengirimnya lagi.',
     successor: 'Siapa yang melanjutkan pasien dan jadwal kunjungannya?',
     noSuccessor: 'Belum ada bidan lain. Pasiennya bisa dialihkan setelah ada bidan yang bergabung.',
     done: '%{name} sudah dikeluarkan',
   },
   handover: {
     title: 'Alihkan pasien',
+    subtitle: 'Ganti bidan penanggung jawab',
     submit: 'Alihkan',
     explanation:
       'Ia bukan anggota lagi. Pasien yang masih atas namanya dialihkan ke bidan pilihan Anda.',
@@ -67,6 +68,7 @@ export const facility = {
     transferQuestion: 'Alihkan pasien ini?',
     transferMessage: '%{midwife} akan melanjutkan asuhan dan jadwal kunjungan %{patient}.',
     transfer: 'Alihkan',
+    transferring: 'Mengalihkan pasien…',
     transferred: '%{patient} dialihkan ke %{midwife}',
     noSuccessor: 'Belum ada bidan lain. Undang lewat menu Anggota.',
     empty: {
@@ -83,6 +85,8 @@ export const facility = {
   errors: {
     already_member: 'Ia sudah menjadi anggota faskes ini.',
     too_many_invitations: 'Terlalu banyak undangan dikirim. Coba lagi dalam %{waitTime}.',
+    invitation_ended: 'Undangan ini sudah dipakai atau dibatalkan. Periksa daftar anggota.',
+    successor_removed: 'Bidan itu bukan anggota lagi. Pilih bidan lain.',
     cannot_remove_self: 'Anda tidak bisa mengeluarkan diri sendiri. Minta pengelola lain.',
     facility_not_empty:
       'Faskes Anda sekarang punya pasien, catatan yang belum terkirim, atau anggota lain. Minta undangan ke nomor atau e-mail lain, lalu daftar dengan undangan itu.',

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../i18n';
 import { refreshMembers } from '../../store/facilityActions';
+import { SettingsGroup } from '../profile/SettingsGroup';
 import { formatTimeZone } from './timeZones';
 
 export function FacilityScreen({ navigation }) {
@@ -41,14 +42,22 @@ export function FacilityScreen({ navigation }) {
         </DividedList>
       </Card>
       {user.role === 'midwife' && (
-        <Card isCompact>
+        <SettingsGroup>
+          {user.canManageFacility && members.length > 1 && (
+            <ListRow
+              icon="swap-horiz"
+              title={t('facility.handover.title')}
+              subtitle={t('facility.handover.subtitle')}
+              onPress={() => navigation.navigate('PatientDirectory')}
+            />
+          )}
           <ListRow
             icon="group-add"
             title={t('facility.join.title')}
             subtitle={t('accounts.haveInvitation')}
             onPress={() => navigation.navigate('JoinFacility')}
           />
-        </Card>
+        </SettingsGroup>
       )}
     </Screen>
   );

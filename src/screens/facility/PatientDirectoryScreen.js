@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { zPatientSearch } from '../../api/generated/schemas';
 import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { FilterChips } from '../../components/FilterChips';
@@ -11,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SearchBar } from '../../components/SearchBar';
 import { EmptyState } from '../../components/States';
 import { SPACING } from '../../constants/theme';
+import { findFieldSchema } from '../../hooks/formValidation';
 import { useAccount } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServerAction } from '../../hooks/useServerAction';
@@ -20,6 +23,8 @@ import { requestConfirmation, showSnackbar } from '../../store/feedbackStore';
 import { ServerList } from '../ctg/ServerList';
 import { OwnerSheet } from './OwnerSheet';
 import { usePatientDirectory } from './usePatientDirectory';
+
+const MAX_QUERY_LENGTH = findFieldSchema(zPatientSearch, ['query']).maxLength;
 
 function DirectoryRow({ patient, onPress }) {
   const hasActiveOwner = useAccount().members.every(
@@ -82,12 +87,13 @@ async function confirmTransfer({ patient, midwife }) {
   showSnackbar(t('facility.directory.transferred', names));
 }
 
-/** The admin's patient list: identity and owner from the server, without clinical data. */
+/** A manager's patient list: identity and owner from the server, without clinical data. */
 export function PatientDirectoryScreen({ navigation }) {
+  const isAdmin = useAccount().user.role === 'admin';
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState('active');
   const [selectedPatient, setSelectedPatient] = useState(null);
-  const query = useDebouncedValue(searchText.trim());
+  const query = useDebouncedValue(searchText.trim().slice(0, MAX_QUERY_LENGTH));
   const directory = usePatientDirectory({ query, archived: filter === 'archived' });
   const transferAction = useServerAction(confirmTransfer);
   const filterOptions = ['active', 'archived'].map((value) => ({
@@ -106,7 +112,10 @@ export function PatientDirectoryScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('common.tabs.Patients')} isScrollable={false}>
+    <Screen
+      title={t(isAdmin ? 'common.tabs.Patients' : 'facility.handover.title')}
+      isScrollable={false}
+    >
       <Column gap="xs" style={styles.controls}>
         <SearchBar
           placeholder={t('patients.search.placeholder')}
@@ -114,6 +123,9 @@ export function PatientDirectoryScreen({ navigation }) {
           onChange={setSearchText}
         />
         <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+        {transferAction.isRunning && (
+          <Banner icon="sync" message={t('facility.directory.transferring')} />
+        )}
       </Column>
       <ServerList
         key={`${filter} ${query}`}

@@ -4,6 +4,7 @@ import { InvitationFormScreen } from './InvitationFormScreen';
 import { JoinFacilityScreen } from './JoinFacilityScreen';
 import { MemberRemovalScreen } from './MemberRemovalScreen';
 import { MembersScreen } from './MembersScreen';
+import { PatientDirectoryScreen } from './PatientDirectoryScreen';
 
 export const FACILITY_ROUTES = {
   Facility: FacilityScreen,
@@ -12,4 +13,5 @@ export const FACILITY_ROUTES = {
   Members: MembersScreen,
   MemberRemoval: MemberRemovalScreen,
   InvitationForm: InvitationFormScreen,
+  PatientDirectory: PatientDirectoryScreen,
 };
