@@ -1,5 +1,4 @@
 import {
-  createEmail,
   createPhoneNumber,
   enterCode,
   openProfileRow,
@@ -14,22 +13,10 @@ import {
   openTab,
   pressButton,
 } from './support/controls';
-import { expect, test as appTest } from './support/fixtures';
-import { addPatient, findPatientRow, searchPatients } from './support/patients';
-import { callApi, fetchRecords, seedEpisode } from './support/records';
-import { openApp, signIn, submitSignIn } from './support/signIn';
-
-const test = appTest.extend({
-  colleague: async ({ createAccount, midwife }, provide) => {
-    await provide(
-      await createAccount({ name: 'Rina Marlina', facilityId: midwife.account.facility.id }),
-    );
-  },
-});
-
-function inviteMidwife(manager, email) {
-  return callApi(manager, 'POST', '/invitations', { email, role: 'midwife' });
-}
+import { expect, test } from './support/fixtures';
+import { findPatientRow, searchPatients } from './support/patients';
+import { callApi, seedEpisode } from './support/records';
+import { openApp, signIn } from './support/signIn';
 
 test("accounts: an invited midwife sees a colleague's patient", async ({
   page,
@@ -67,7 +54,7 @@ test('accounts: a midwife with an empty facility accepts an invitation later', a
 }) => {
   const invitee = await createAccount({ name: 'Rina Marlina' });
   const { patient } = await seedEpisode(midwife);
-  await inviteMidwife(midwife, invitee.email);
+  await callApi(midwife, 'POST', '/invitations', { email: invitee.email, role: 'midwife' });
   await signIn(page, invitee);
 
   await openProfileRow(page, invitee.account.facility.name);
@@ -79,60 +66,6 @@ test('accounts: a midwife with an empty facility accepts an invitation later', a
   await openTab(page, 'Patients');
   await searchPatients(page, patient.name);
   await expect(findPatientRow(page, patient.name)).toBeVisible();
-});
-
-test('accounts: a revoked invitation leaves the list', async ({ page, midwife }) => {
-  const email = createEmail();
-  await inviteMidwife(midwife, email);
-  await signIn(page, midwife);
-
-  await openProfileRow(page, 'Members');
-  await pressRow(page, email);
-  await chooseSheetAction(page, 'Revoke invitation');
-
-  await expect(findText(page, email)).toHaveCount(0);
-  expect(await callApi(midwife, 'GET', '/invitations')).toEqual([]);
-});
-
-test('accounts: removing a member gives her patients to the successor', async ({
-  page,
-  midwife,
-  colleague,
-}) => {
-  const { patient } = await seedEpisode(colleague);
-  await signIn(page, midwife);
-
-  await openProfileRow(page, 'Members');
-  await pressRow(page, 'Rina Marlina');
-  await chooseSheetAction(page, 'Remove member');
-  await page.getByRole('radio', { name: 'Ayu Lestari' }).click();
-  await pressButton(page, 'Remove from facility');
-
-  await expect(findText(page, 'Former members')).toBeVisible();
-  expect(await fetchRecords(midwife, 'patient')).toMatchObject([
-    { id: patient.id, ownerId: midwife.account.user.id },
-  ]);
-});
-
-test('accounts: a removed member who is invited back sends her unsent patient', async ({
-  page,
-  context,
-  midwife,
-  colleague,
-}) => {
-  await signIn(page, colleague);
-  await page.getByRole('button', { name: 'Add your first patient' }).waitFor();
-  await context.setOffline(true);
-  await addPatient(page, { name: 'Maria Kolo' });
-
-  const query = new URLSearchParams({ successorId: midwife.account.user.id });
-  await callApi(midwife, 'DELETE', `/facility/members/${colleague.account.user.id}?${query}`);
-  await context.setOffline(false);
-  await expect(findText(page, 'Your access was ended.')).toBeVisible();
-  await inviteMidwife(midwife, colleague.email);
-  await submitSignIn(page, colleague);
-
-  await expect.poll(() => fetchRecords(midwife, 'patient')).toMatchObject([{ name: 'Maria Kolo' }]);
 });
 
 test('accounts: an admin finds a patient by NIK and changes her midwife', async ({

@@ -19,6 +19,7 @@ function loadApp(adapter) {
       ...require('../../src/services/platform'),
       ...require('../../src/store/authStore'),
       ...require('../../src/store/draftsStore'),
+      ...require('../../src/store/facilityActions'),
       ...require('../../src/store/recordsStore'),
       ...require('../../src/store/replicaLifecycle'),
       ...require('../../src/store/syncStore'),

@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { randomInt, randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 
 import { waitForMessage } from '../../dev/testing/testServer';
 import { parsePhoneNumber } from '../../src/domain/parsing';
@@ -35,10 +36,13 @@ export function assignPhoneNumber(user) {
   return phone;
 }
 
-export function expireCodes(phone) {
-  updateDatabase(
-    `UPDATE verifications SET expires_at = now() WHERE destination = '${parsePhoneNumber(phone)}'`,
-  );
+/** Runs the operator's command. */
+export async function inviteObstetrician(destination) {
+  const env = { ...process.env, DATABASE_URL: process.env.E2E_DATABASE_URL, REDIS_URL: '' };
+  await promisify(execFile)('.venv/bin/purnama', ['invite-obstetrician', destination], {
+    cwd: 'server',
+    env,
+  });
 }
 
 export async function requestSignInCode(page, phone) {
