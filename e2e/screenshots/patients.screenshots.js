@@ -127,7 +127,10 @@ test('next pregnancy and archive', async ({ page, midwife, captureScreen }) => {
   await pressButton(page, t('patients.newPatient'));
   await fillPatientForm(page, { lmp: getRelativeDate(-69), nik: patient.nik });
   await captureScreen('patients-form-known-nik');
+  await fillPatientForm(page, { name: 'Siti Aminah' });
   await pressButton(page, t('patients.actions.newPregnancy'));
+  await captureScreen('patients-form-other-name');
+  await pressButton(page, t('patients.form.knownNik.confirm'));
   await captureScreen('patients-form-next-pregnancy');
   await pressButton(page, t('patients.form.submitLabels.nextPregnancy'));
   await chooseMenuAction(page, t('patients.actions.earlierPregnancies'));

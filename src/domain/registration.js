@@ -1,5 +1,6 @@
 // One form edits a patient, her pregnancy and her history. Its values are flat, with `riskCodes`
 // for the manual factors.
+import { normalizeSearchText } from './patientSearch';
 import { pickFields } from './pickFields';
 import { prefillNextPregnancy } from './nextPregnancy';
 import { getPregnancyStatus } from './pregnancyStatus';
@@ -51,6 +52,12 @@ export function buildNextPregnancyValues(previousEpisode, clock) {
   const { pregnancy, manualRiskCodes } = prefillNextPregnancy(previousEpisode, clock);
   const registeredPregnancy = { ...pregnancy, registeredOn: clock.today };
   return buildValues(previousEpisode.patient, registeredPregnancy, manualRiskCodes);
+}
+
+/** Returns whether a typed `name` or `dob` contradicts the stored `patient`. Empty ones do not. */
+export function isIdentityDifferent(patient, { name, dob }) {
+  const isNameDifferent = name && normalizeSearchText(name) !== normalizeSearchText(patient.name);
+  return Boolean(isNameDifferent || (dob && dob !== patient.dob));
 }
 
 /** Applies `typedValues` over `prefilledValues`. The stored identity and history are kept. */

@@ -1,5 +1,6 @@
 import { buildClock, buildEpisode, buildManualRisk } from '../../dev/testing/recordBuilders';
 import {
+  isIdentityDifferent,
   buildFirstPregnancyValues,
   buildNextPregnancyValues,
   canStartNextPregnancy,
@@ -50,4 +51,13 @@ test.each([
   ['archiving', false, { patient: { archived: true }, pregnancy: { outcome } }],
 ])('after %s, canStartNextPregnancy is %s', (_, isExpected, overrides) => {
   expect(canStartNextPregnancy(buildEpisode(overrides))).toBe(isExpected);
+});
+
+test.each([
+  [{ name: null, dob: null }, false],
+  [{ name: 'SITI  rahmawati', dob: '1999-05-10' }, false],
+  [{ name: 'Siti Aminah', dob: '1999-05-10' }, true],
+  [{ name: 'Siti Rahmawati', dob: '1989-05-10' }, true],
+])('for the typed %j, isIdentityDifferent is %s', (typedValues, isExpected) => {
+  expect(isIdentityDifferent(previousEpisode.patient, typedValues)).toBe(isExpected);
 });

@@ -1,10 +1,16 @@
+import { getRelativeDate } from '../../../dev/testing/relativeDates';
+import { buildRejection, failLastOperation } from '../../../dev/testing/syncResults';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCreate, buildRegistration } from '../../../dev/testing/recordChanges';
 import { pressButton, renderScreen, typeText } from '../../../dev/testing/renderScreen';
 import { signInOffline } from '../../../dev/testing/testSignIn';
-import { updateQueue } from '../../store/activeReplica';
-import { getEpisode, saveChanges, useRecordsStore } from '../../store/recordsStore';
+import {
+  getPatientEpisodes,
+  getEpisode,
+  saveChanges,
+  useRecordsStore,
+} from '../../store/recordsStore';
 import { PatientFormScreen } from './PatientFormScreen';
 
 const NIK = '3201015005990001';
@@ -111,10 +117,70 @@ test('unchecking history clears only that factor, not one marked since the form 
 
 test("a rejected pregnancy opens with the server's field error", async () => {
   const pregnancyId = await registerPatient();
-  const failure = { status: 'rejected', errors: [{ field: 'lmp', code: 'future_date' }] };
-  await updateQueue((replica) => ({ items: [{ ...replica.getItems().at(-1), failure }] }));
+  await failLastOperation(buildRejection('lmp', 'future_date'));
 
   await openForm({ pregnancyId });
 
   expect(screen.getByText(/cannot be in the future/)).toBeOnTheScreen();
+});
+
+describe('a known NIK with another name', () => {
+  let patientId;
+
+  beforeEach(async () => {
+    const outcome = { type: 'live_birth', date: getRelativeDate(-10) };
+    const changes = buildRegistration({ nik: NIK, dob: '1999-05-10' }, { outcome });
+    patientId = changes[0].id;
+    await saveChanges(changes);
+    await openForm();
+    await typeRequiredFields({ 'Full name': 'Dewi Lestari' });
+    await pressButton('New pregnancy');
+  });
+
+  test('shows both identities before the next pregnancy starts', () => {
+    expect(
+      screen.getByText(/On record: Siti Aminah.*You entered: Dewi Lestari/s),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the typed patient when she corrects the NIK', async () => {
+    await pressButton('Check NIK');
+    await typeText('NIK', '3201015005990002');
+
+    await pressButton('Save patient');
+
+    const names = listEpisodes().map(({ patient }) => patient.name);
+    expect(names).toEqual(['Siti Aminah', 'Dewi Lestari']);
+  });
+
+  test('adds the pregnancy to the stored patient once she confirms', async () => {
+    await pressButton('Same woman');
+
+    await pressButton('Save pregnancy');
+
+    expect(getPatientEpisodes(patientId)).toHaveLength(2);
+  });
+});
+
+describe('a patient without a pregnancy', () => {
+  beforeEach(async () => {
+    const [patient] = buildRegistration();
+    await saveChanges([patient]);
+    await failLastOperation(buildRejection('nik', 'duplicate'));
+    await openForm({ patientId: patient.id });
+  });
+
+  test("opens with the server's field error", () => {
+    expect(screen.getByText(/Another patient at your facility/)).toBeOnTheScreen();
+  });
+
+  test('gets her first pregnancy and a corrected NIK in one save', async () => {
+    await typeRequiredFields();
+
+    await pressButton('Save pregnancy');
+
+    expect(listEpisodes()).toMatchObject([
+      { patient: { nik: NIK }, pregnancy: { gravida: 2 }, needsAttention: false },
+    ]);
+  });
 });

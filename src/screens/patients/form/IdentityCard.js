@@ -40,7 +40,8 @@ export function IdentityCard({ mode, today, referenceDate }) {
   const { snapshot } = useContext(FormContext);
   const { nik, dob } = useFormValues(['nik', 'dob']);
   const nikOwner = useMemo(() => findNikOwner(nik, snapshot), [nik, snapshot]);
-  const isNikLocked = mode.name === 'nextPregnancy';
+  // Without an earlier pregnancy she has no Edit patient form, so this one must correct her NIK.
+  const isNikLocked = Boolean(mode.previousEpisode);
   useBirthDatePrefill(nik, today);
 
   return (

@@ -1,9 +1,16 @@
+import { useFormValues } from './useFormValues';
+import { requestConfirmation } from '../../../store/feedbackStore';
+import { joinParts, formatDate } from '../../../i18n/format';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FormContext } from '../../../components/form/Field';
-import { canStartNextPregnancy, mergeTypedValues } from '../../../domain/registration';
+import {
+  isIdentityDifferent,
+  canStartNextPregnancy,
+  mergeTypedValues,
+} from '../../../domain/registration';
 import { t } from '../../../i18n';
 import { removeDraft, saveDraft } from '../../../store/draftsStore';
 import { useCurrentEpisode } from '../useCurrentEpisode';
@@ -15,13 +22,38 @@ function getMessageKey(episode) {
   return episode.pregnancy.closedOn ? 'checkDigits' : 'ongoing';
 }
 
+function formatIdentity(titleKey, { name, dob, husbandName, address }) {
+  const details = joinParts(
+    dob && t('patients.form.knownNik.bornOn', { date: formatDate(dob) }),
+    husbandName && t('patients.form.knownNik.husband', { name: husbandName }),
+    address,
+  );
+  return `${t(`patients.form.knownNik.${titleKey}`)}: ${name ?? ''}\n${details}`;
+}
+
+/** A mistyped NIK would add this pregnancy to the record of another woman. */
+function confirmIdentity(patient, typedValues) {
+  return requestConfirmation({
+    title: t('patients.form.knownNik.question'),
+    message: [
+      formatIdentity('stored', patient),
+      formatIdentity('typed', typedValues),
+      t('patients.form.knownNik.consequence'),
+    ].join('\n\n'),
+    confirmLabel: t('patients.form.knownNik.confirm'),
+    cancelLabel: t('patients.form.knownNik.cancel'),
+  });
+}
+
 /** Leads from a NIK that `patient` already has to her record, or to her next pregnancy. */
 export function KnownNikBanner({ patient, mode }) {
   const navigation = useNavigation();
   const { getValues } = useContext(FormContext);
   const episode = useCurrentEpisode(patient.id);
+  const isDifferent = isIdentityDifferent(patient, useFormValues(['name', 'dob']));
 
-  function handleNextPregnancy() {
+  async function handleNextPregnancy() {
+    if (isDifferent && !(await confirmIdentity(patient, getValues()))) return;
     const { draftKey, defaultValues, createSnapshot } = createNextPregnancyMode(patient, episode);
     const route = { name: 'PatientForm', params: { patientId: patient.id } };
     const values = mergeTypedValues(defaultValues, getValues());
@@ -38,9 +70,10 @@ export function KnownNikBanner({ patient, mode }) {
   const nextAction = { label: t('patients.actions.newPregnancy'), onPress: handleNextPregnancy };
   return (
     <Banner
-      icon="how-to-reg"
+      tone={isDifferent ? 'amber' : 'primary'}
+      icon={isDifferent ? 'help-outline' : 'how-to-reg'}
       title={t('patients.form.knownNik.title', { name: patient.name })}
-      message={t(`patients.form.knownNik.${messageKey}`)}
+      message={t(`patients.form.knownNik.${isDifferent ? 'checkDigits' : messageKey}`)}
       actions={[episode && openAction, messageKey === 'ended' && nextAction].filter(Boolean)}
     />
   );

@@ -48,6 +48,7 @@ export function createNextPregnancyMode(patient, previousEpisode) {
     defaultValues: previousEpisode
       ? buildNextPregnancyValues(previousEpisode, readClock())
       : buildFirstPregnancyValues(patient, readClock()),
+    syncErrors: patient.syncErrors,
     createSnapshot: () => ({
       patientId: patient.id,
       pregnancyId: createId(),
