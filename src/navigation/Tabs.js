@@ -1,3 +1,4 @@
+import { CountBadge } from '../components/CountBadge';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,11 +26,7 @@ function TabButton({ tab, isSelected, onPress }) {
     >
       <View style={[styles.circle, isSelected && styles.selectedCircle]}>
         <Icon name={tab.icon} tone={tone} />
-        {tab.badgeCount > 0 && (
-          <AppText variant="chip" isCentered style={styles.badge}>
-            {tab.badgeCount}
-          </AppText>
-        )}
+        {tab.badgeCount > 0 && <CountBadge count={tab.badgeCount} tone="accent" />}
       </View>
       <AppText
         variant="caption"
@@ -94,15 +91,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   selectedCircle: { backgroundColor: TONES.accent.background },
-  badge: {
-    position: 'absolute',
-    top: 0,
-    right: -SPACING.xs,
-    minWidth: SPACING.lg,
-    overflow: 'hidden',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.chip,
-    color: COLORS.onSolid,
-    backgroundColor: TONES.accent.color,
-  },
 });

@@ -1,3 +1,5 @@
+import { confirmDiscard } from './confirmDiscard';
+import { getCorrectionRoute } from './correctionRoutes';
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../components/Banner';
@@ -6,23 +8,26 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { t } from '../../i18n';
-import { formatDateTime, joinParts } from '../../i18n/format';
 import { runWithFeedback } from '../../store/saveWithFeedback';
 import { retryItem } from '../../store/syncStore';
-import { confirmDiscard, getCorrectionRoute } from './attentionActions';
 import { formatFieldError, formatRecordName } from './syncText';
 
 const ICONS = { conflict: 'call-split', duplicate: 'content-copy', rejected: 'block' };
 
+function formatDuplicate({ recordType, existingRecord }) {
+  const { closedOn, voided, fields } = existingRecord ?? {};
+  const hasEnded = closedOn || voided || fields?.disposition;
+  return t(hasEnded ? 'sync.duplicate.otherEnded' : `sync.duplicate.summaries.${recordType}`);
+}
+
 function describeItem(item) {
   const params = { itemId: item.id };
-  if (item.kind === 'conflict')
+  if (item.kind === 'conflict') {
     return { message: t('sync.conflict.summary'), route: ['Conflict', params] };
-  if (item.kind === 'duplicate')
-    return {
-      message: t(`sync.duplicate.summaries.${item.recordType}`),
-      route: ['Duplicate', params],
-    };
+  }
+  if (item.kind === 'duplicate') {
+    return { message: formatDuplicate(item), route: ['Duplicate', params] };
+  }
   return { message: item.errors.map(formatFieldError).join('\n'), route: getCorrectionRoute(item) };
 }
 
@@ -36,7 +41,7 @@ export function AttentionCard({ item }) {
         icon={ICONS[item.kind]}
         tone="amber"
         title={item.patient?.name ?? t('sync.unknownPatient')}
-        subtitle={joinParts(formatRecordName(item), formatDateTime(item.savedAt))}
+        subtitle={formatRecordName(item)}
       />
       <Banner tone="amber" title={t(`sync.kinds.${item.kind}`)} message={message} />
       {route && (

@@ -1,3 +1,4 @@
+import { formatConflictValue } from './syncText';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { SPACING, TONES } from '../../constants/theme';
 import { SENSITIVE_FIELDS } from '../../domain/riskCatalogue';
 import { t } from '../../i18n';
-import { formatFieldValue, getFieldLabel } from '../../i18n/clinicalText';
+import { getFieldLabel } from '../../i18n/clinicalText';
 import { formatDateTime, joinParts } from '../../i18n/format';
 import { getMemberName } from '../../store/members';
 
@@ -59,11 +60,7 @@ export function ConflictField({ conflict, savedAt }) {
                       tone="primary"
                     />
                   }
-                  title={
-                    value === null
-                      ? t('sync.conflict.emptyValue')
-                      : formatFieldValue(conflict.name, value)
-                  }
+                  title={formatConflictValue(conflict.name, value)}
                   subtitle={joinParts(author, formatDateTime(time))}
                   trailing={null}
                   onPress={() => setValue(side)}

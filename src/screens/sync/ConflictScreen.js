@@ -1,3 +1,4 @@
+import { withAttentionItem } from './withAttentionItem';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
@@ -9,7 +10,6 @@ import { showSnackbar } from '../../store/feedbackStore';
 import { resolveConflict } from '../../store/syncStore';
 import { ConflictField } from './ConflictField';
 import { formatRecordName, getFieldName } from './syncText';
-import { useAttentionItem } from './useAttentionItem';
 
 function joinPressures(systolic, diastolic) {
   return systolic === null ? null : `${systolic}/${diastolic ?? '–'}`;
@@ -32,8 +32,7 @@ function listChoices(conflicts) {
     });
 }
 
-export function ConflictScreen({ navigation, route }) {
-  const item = useAttentionItem(route.params.itemId);
+function Conflict({ item, navigation }) {
   const choices = listChoices(item.conflicts);
   const form = useValidatedForm({
     schema: z.object(
@@ -63,3 +62,5 @@ export function ConflictScreen({ navigation, route }) {
     </FormScreen>
   );
 }
+
+export const ConflictScreen = withAttentionItem(Conflict);

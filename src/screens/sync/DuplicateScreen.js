@@ -1,3 +1,5 @@
+import { getDuplicateCorrection } from './correctionRoutes';
+import { withAttentionItem } from './withAttentionItem';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -11,8 +13,6 @@ import { formatDateTime, joinParts } from '../../i18n/format';
 import { getMemberName } from '../../store/members';
 import { runWithFeedback } from '../../store/saveWithFeedback';
 import { confirmDuplicate } from '../../store/syncStore';
-import { getCorrectionRoute } from './attentionActions';
-import { useAttentionItem } from './useAttentionItem';
 
 const COMPARED_FIELDS = {
   patient: ['name', 'nik', 'dob', 'husbandName', 'address'],
@@ -44,8 +44,7 @@ function RecordCard({ title, record, otherRecord }) {
   );
 }
 
-export function DuplicateScreen({ navigation, route }) {
-  const item = useAttentionItem(route.params.itemId);
+function Duplicate({ item, navigation }) {
   const { record, existingRecord, recordType } = item;
 
   async function handleMerge() {
@@ -56,12 +55,7 @@ export function DuplicateScreen({ navigation, route }) {
     if (isSaved) navigation.popTo('Sync');
   }
 
-  // A new pregnancy is accepted once the earlier one is closed.
-  const correctionRoute =
-    recordType === 'pregnancy' && existingRecord
-      ? ['PatientDetail', { pregnancyId: existingRecord.id }]
-      : getCorrectionRoute(item);
-
+  const correction = getDuplicateCorrection(item);
   const footer = (
     <>
       <Button
@@ -71,8 +65,8 @@ export function DuplicateScreen({ navigation, route }) {
       />
       <Button
         variant="outline"
-        label={t(`sync.duplicate.corrections.${recordType}`)}
-        onPress={() => navigation.replace(...correctionRoute)}
+        label={t(`sync.duplicate.corrections.${correction.name}`)}
+        onPress={() => navigation.replace(...correction.route)}
       />
     </>
   );
@@ -97,3 +91,5 @@ export function DuplicateScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+export const DuplicateScreen = withAttentionItem(Duplicate);

@@ -1,3 +1,7 @@
+import { CountBadge } from '../../components/CountBadge';
+import { useSyncStore } from '../../store/syncStore';
+import { joinParts } from '../../i18n/format';
+import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '../../components/Button';
@@ -6,13 +10,22 @@ import { useSyncStatus } from './useSyncStatus';
 
 export function SyncIndicator() {
   const navigation = useNavigation();
-  const { label, icon, tone } = useSyncStatus();
+  const { status, label, icon, tone } = useSyncStatus();
+  const pendingCount = useSyncStore((state) => state.pendingCount);
+  // With a connection the count would only flash after each save.
+  const hasCount = pendingCount > 0 && ['offline', 'failed'].includes(status);
   return (
-    <IconButton
-      icon={icon}
-      tone={tone}
-      label={`${t('sync.title')}: ${label}`}
-      onPress={() => navigation.navigate('Sync')}
-    />
+    <View>
+      <IconButton
+        icon={icon}
+        tone={tone}
+        label={joinParts(
+          `${t('sync.title')}: ${label}`,
+          hasCount && `${t('sync.pending')}: ${pendingCount}`,
+        )}
+        onPress={() => navigation.navigate('Sync')}
+      />
+      {hasCount && <CountBadge count={pendingCount} tone={tone} />}
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { StatGrid } from '../../components/StatGrid';
 import { SPACING } from '../../constants/theme';
 import { t } from '../../i18n';
-import { formatDateTime, formatShortDate, formatTime, joinParts } from '../../i18n/format';
+import { formatDateTime, formatShortDate, formatTime } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { listPendingRecords, syncNow, useSyncStore } from '../../store/syncStore';
 import { AttentionCard } from './AttentionCard';
@@ -58,6 +59,9 @@ function StatusCard() {
 }
 
 function PendingCard({ group }) {
+  const now = useClockStore((state) => state.now);
+  const formatSavedAt = (savedAt) =>
+    isSameDay(savedAt, now) ? formatTime(savedAt) : formatShortDate(savedAt);
   return (
     <Card title={group.patient?.name ?? t('sync.unknownPatient')}>
       <DividedList>
@@ -65,7 +69,7 @@ function PendingCard({ group }) {
           <DetailRow
             key={record.recordId}
             label={formatRecordName(record)}
-            value={joinParts(formatShortDate(record.savedAt), formatTime(record.savedAt))}
+            value={formatSavedAt(record.savedAt)}
           />
         ))}
       </DividedList>
