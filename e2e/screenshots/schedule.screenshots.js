@@ -64,6 +64,16 @@ async function seedUrgentPatients(midwife) {
       { type: 'INC', date: getRelativeInstant(0), fields: { observations: [observation] } },
     ],
   });
+  const deliveredAt = getRelativeInstant(0, '09:40');
+  const birth = { deliveredAt, placentaDeliveredAt: getRelativeInstant(0, '09:50') };
+  await seedPatient(midwife, 'Lina Marlina', 278, {
+    sessions: [{ type: 'INC', date: getRelativeInstant(0), fields: birth }],
+  });
+  const refusal = { destination: 'RSUD Cibinong', reason: 'Anemia berat', isRefused: true };
+  await seedPatient(midwife, 'Euis Komariah', 180, {
+    sessions: [buildAncPayload(-2, { hbGdl: 6.4 })],
+    referrals: [{ referredAt: getRelativeInstant(-2, '10:00'), ...refusal }],
+  });
   await seedPatient(midwife, 'Nurhayati', 250, {
     visits: [buildVisit(-1, '16:00'), buildVisit(0, '14:00', { status: 'cancelled' })],
     referrals: [

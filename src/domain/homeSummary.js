@@ -1,15 +1,19 @@
+import { findObservedBirth, hasRecentBirth } from './recentBirths';
 import { findLateItems, listTodayItems } from './agenda';
 import { findLatest, toTimestamp } from './calendarDates';
 import { memoizeChunks } from './memoizeChunks';
-import { PATIENT_FILTERS } from './patientFilters';
+import { isEntryInScope, PATIENT_FILTERS } from './patientFilters';
 
 const MAX_GROUP_ROW_COUNT = 3;
 
+const getAlertSortKey = ({ alerts }) => -toTimestamp(findLatest(alerts, 'time').time);
+
 /** The patient filters that Home shows. Within each, the entry with the lowest key is first. */
 const SORT_KEYS_BY_FILTER = {
-  alert: ({ alerts }) => -toTimestamp(findLatest(alerts, 'time').time),
+  alert: getAlertSortKey,
   intrapartum: () => 0,
   referred: ({ openReferral }) => -toTimestamp(openReferral.referredAt),
+  recheck: getAlertSortKey,
   highRisk: () => 0,
   pastEdd: ({ gaDays }) => -gaDays,
   dueSoon: ({ gaDays }) => -gaDays,
@@ -48,17 +52,27 @@ function mergeGroups(first, second) {
 }
 
 const summarizeChunks = memoizeChunks((chunk, { ownerId }) => {
-  const entries = chunk.filter(({ episode }) => !ownerId || episode.patient.ownerId === ownerId);
+  const entries = chunk.filter((entry) => isEntryInScope(entry, ownerId));
   return {
     patientCount: entries.length,
+    birthEntries: entries
+      .filter(({ assessment }) => hasRecentBirth(assessment))
+      .filter(PATIENT_FILTERS.all),
     groups: mapFilters((filter) => buildGroup(entries, filter)),
   };
 });
 
+function listObservedBirths(chunks, now) {
+  return chunks
+    .flatMap(({ birthEntries }) => birthEntries)
+    .map(({ episode }) => ({ patient: episode.patient, session: findObservedBirth(episode, now) }))
+    .filter(({ session }) => session);
+}
+
 /**
- * Returns Home's data for the patients of `ownerId`, or for all when it is null:
- * `{ patientCount, groups, todayItems, overdue, missed }`. `groups[filter]` is `{ count, entries }`
- * with its first MAX_GROUP_ROW_COUNT entries.
+ * Returns Home's data for the scope of `ownerId`:
+ * `{ patientCount, groups, observedBirths, todayItems, overdue, missed }`. `groups[filter]` is
+ * `{ count, entries }` with its first MAX_GROUP_ROW_COUNT entries.
  */
 export function summarizeHome(caseload, clock, ownerId) {
   const chunks = summarizeChunks(caseload, { ownerId });
@@ -70,6 +84,7 @@ export function summarizeHome(caseload, clock, ownerId) {
         .reduce(mergeGroups, EMPTY_GROUP);
       return { count, entries: matches.map(({ entry }) => entry) };
     }),
+    observedBirths: listObservedBirths(chunks, clock.now),
     todayItems: listTodayItems(caseload, clock, ownerId),
     ...findLateItems(caseload, clock, ownerId),
   };

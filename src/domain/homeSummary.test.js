@@ -1,4 +1,6 @@
 import {
+  buildReferral,
+  buildLabour,
   buildClock,
   buildEntry,
   buildInstant,
@@ -88,4 +90,38 @@ test('the first rows of a group are chosen among all 250 patients', () => {
     count: 250,
     entries: [caseload[249], caseload[10], caseload[120]],
   });
+});
+
+test.each([
+  ['30 minutes', '09:30', 1],
+  ['3 hours', '07:00', 0],
+])('%s after a birth at %s, observedBirths has length %i', (_, time, expectedLength) => {
+  const sessions = [buildLabour({}, { deliveredAt: buildInstant(time) })];
+
+  const { observedBirths } = summarizeHome([buildEntry({ sessions })], clock, null);
+
+  expect(observedBirths).toHaveLength(expectedLength);
+});
+
+test('an alert with a refused referral moves from the alert group to the recheck group', () => {
+  const entry = buildEntry({
+    sessions: [buildSession({ fields: { hbGdl: 6 } })],
+    referrals: [buildReferral({ isRefused: true })],
+  });
+
+  const { groups } = summarizeHome([entry], clock, null);
+
+  expect(groups).toMatchObject({ alert: { count: 0 }, recheck: { count: 1 } });
+});
+
+test.each([
+  ['an alert that she recorded', { fields: { hbGdl: 6 } }, 1],
+  ['a labour that she admitted', { type: 'INC' }, 1],
+  ['a routine session that she recorded', { fields: { hbGdl: 12 } }, 0],
+  ['an alert that another recorded', { fields: { hbGdl: 6 }, createdBy: 'b', updatedBy: 'b' }, 0],
+])("a colleague's patient with %s has the expected count in her scope", (_, session, expected) => {
+  const sessions = [buildSession(session)];
+  const entry = buildEntry({ gaDays: 275, patient: { ownerId: 'colleague' }, sessions });
+
+  expect(summarizeHome([entry], clock, MIDWIFE_ID).patientCount).toBe(expected);
 });

@@ -1,4 +1,5 @@
 // An entry is `{ episode, assessment }`, as in the caseload.
+import { hasRecentBirth } from './recentBirths';
 import { EDD_GA_DAYS } from './gestation';
 
 const DUE_SOON_GA_DAYS = EDD_GA_DAYS - 14;
@@ -18,6 +19,9 @@ const PRIORITY_RULES = {
   alert: ({ alerts }) => alerts.some((alert) => !alert.isActedOn),
   intrapartum: ({ status }) => status === 'intrapartum',
   referred: ({ openReferral }) => openReferral !== null,
+  // The finding behind an alert persists after her return or a refused referral.
+  recheck: ({ alerts, openReferral }) =>
+    openReferral === null && alerts.length > 0 && alerts.every((alert) => alert.isActedOn),
   highRisk: ({ isHighRisk }) => isHighRisk,
   krst: ({ ksprBand }) => ksprBand === 'KRST',
   pastEdd: ({ status, gaDays }) => status === 'pregnant' && gaDays > EDD_GA_DAYS,
@@ -43,4 +47,21 @@ export const PATIENT_FILTERS = {
 export function listPriorities(assessment) {
   if (assessment.status === 'closed') return [];
   return PRIORITIES.filter((name) => PRIORITY_RULES[name](assessment));
+}
+
+function needsUrgentCare(assessment) {
+  const { alerts, status, openReferral } = assessment;
+  const hasAlertOrReferral = alerts.length > 0 || openReferral !== null;
+  return hasAlertOrReferral || status === 'intrapartum' || hasRecentBirth(assessment);
+}
+
+/**
+ * The scope of `ownerId` holds her patients, and a colleague's patient who needs urgent care after
+ * a session that `ownerId` recorded or last changed. A null `ownerId` holds every patient.
+ */
+export function isEntryInScope({ episode, assessment }, ownerId) {
+  if (!ownerId || episode.patient.ownerId === ownerId) return true;
+  if (!needsUrgentCare(assessment)) return false;
+  const lastSession = episode.sessions.findLast(({ voided }) => !voided);
+  return lastSession?.createdBy === ownerId || lastSession?.updatedBy === ownerId;
 }

@@ -1,5 +1,5 @@
 import { splitIntoChunks } from './memoizeChunks';
-import { PATIENT_FILTERS } from './patientFilters';
+import { isEntryInScope, PATIENT_FILTERS } from './patientFilters';
 import { findInsertionIndex, sortPatients } from './patientSorting';
 
 /** With more changed entries than this, as after a download or at midnight, the lists are rebuilt. */
@@ -31,9 +31,7 @@ function diffCaseloads(previous, next) {
 
 function buildLists(entries, { sortOrder, ownerId }) {
   const facility = sortPatients(entries, sortOrder);
-  const scopedEntries = ownerId
-    ? facility.filter(({ episode }) => episode.patient.ownerId === ownerId)
-    : facility;
+  const scopedEntries = facility.filter((entry) => isEntryInScope(entry, ownerId));
   const lists = { facility };
   for (const [name, isMatch] of Object.entries(PATIENT_FILTERS)) {
     lists[name] = scopedEntries.filter(isMatch);
@@ -60,7 +58,7 @@ function updateLists(lists, { removed, added }, options) {
 
 /**
  * Returns a memoized `selectLists(caseload)`. Its result has a list in `sortOrder` for each name of
- * PATIENT_FILTERS, limited to the patients of the optional `ownerId`, and `facility` with every
+ * PATIENT_FILTERS, limited to the scope of the optional `ownerId`, and `facility` with every
  * entry. After a save it moves only the changed entries.
  */
 export function createPatientListSelector(options) {

@@ -10,9 +10,7 @@ function getEddKey({ edd, endedOn, status }) {
 
 function getUrgencyRank(assessment) {
   const [priority] = listPriorities(assessment);
-  const rank = priority ? PRIORITIES.indexOf(priority) : PRIORITIES.length;
-  // The finding behind an alert persists after a refused referral.
-  return assessment.alerts.length > 0 ? Math.min(rank, PRIORITIES.indexOf('referred')) : rank;
+  return priority ? PRIORITIES.indexOf(priority) : PRIORITIES.length;
 }
 
 /** Patients under care come first in every order. The name and then the id break a tie. */

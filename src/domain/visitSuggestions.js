@@ -1,3 +1,5 @@
+import { listPriorities } from './patientFilters';
+import { assessEpisode } from './assessPregnancy';
 import { isUnderCare } from './agenda';
 import { addDays, findLatest, HOUR_MS, isEarlier, toInstant } from './calendarDates';
 import { listValidSessions } from './measurements';
@@ -12,6 +14,12 @@ function needsNextAncVisit({ sessions, visits }) {
   return lastSession !== null && !visits.some(followsLastSession);
 }
 
+/** A routine visit must not look like an answer to "refer now". */
+function isReferralPending(episode, clock) {
+  const priorities = listPriorities(assessEpisode(episode, clock));
+  return priorities.includes('alert') || priorities.includes('referred');
+}
+
 /**
  * Returns the visits that one tap plans, as `[{ kind, dueOn, dueAt, code }]`: the uncovered KF
  * windows after a delivery, else the next ANC visit when none follows the latest ANC session.
@@ -19,7 +27,8 @@ function needsNextAncVisit({ sessions, visits }) {
 export function listSuggestedVisits(episode, clock) {
   if (!isUnderCare(episode)) return [];
   if (getPregnancyStatus(episode) === 'postnatal') return planPostnatalVisits(episode, clock);
-  const nextVisit = needsNextAncVisit(episode) && suggestNextAncVisit(episode, clock);
+  if (!needsNextAncVisit(episode) || isReferralPending(episode, clock)) return [];
+  const nextVisit = suggestNextAncVisit(episode, clock);
   return nextVisit ? [nextVisit] : [];
 }
 

@@ -1,4 +1,5 @@
 import {
+  buildReferral,
   buildClock,
   buildEpisode,
   buildInstant,
@@ -9,6 +10,7 @@ import { getNewVisitDefaults, listSuggestedVisits } from './visitSuggestions';
 
 const clock = buildClock();
 const sessions = [buildSession()];
+const alertSessions = [buildSession({ fields: { hbGdl: 6 } })];
 const delivered = { pregnancy: { outcome: { type: 'live_birth', date: clock.today } } };
 
 const listSuggestions = (content) => listSuggestedVisits(buildEpisode(content), clock);
@@ -24,9 +26,17 @@ test('an ANC session at 31w5d suggests a visit in two weeks, despite an earlier 
 test.each([
   ['without an ANC session', {}],
   ['with a later planned ANC visit', { sessions, visits: [buildVisit()] }],
+  ['with an unanswered alert', { sessions: alertSessions }],
+  ['with an open referral', { sessions, referrals: [buildReferral()] }],
   ['of an archived patient', { sessions, patient: { archived: true } }],
 ])('a pregnancy %s has no suggestion', (_, content) => {
   expect(listSuggestions(content)).toEqual([]);
+});
+
+test('an alert with a refused referral suggests the next ANC visit', () => {
+  const referrals = [buildReferral({ isRefused: true })];
+
+  expect(listSuggestions({ sessions: alertSessions, referrals })).toMatchObject([{ kind: 'ANC' }]);
 });
 
 test('a delivery suggests KF1 to KF4', () => {

@@ -21,6 +21,11 @@ export function isVisitOverdue(visit, now) {
   return getVisitStatus(visit, now) === 'planned' && isEarlier(visit.dueAt, now);
 }
 
+/** Returns the first of `visits`, which are in date order, that is open and not missed. */
+export function findNextVisit(visits, now) {
+  return visits.find((visit) => isVisitOpen(visit) && getVisitStatus(visit, now) !== 'missed');
+}
+
 /** Returns the open visits that `event` cancels: ANC on 'delivery', all on 'closure' or 'archive'. */
 export function listVisitsToCancel(visits, event) {
   return visits.filter(

@@ -3,6 +3,7 @@ export const schedule = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   newVisit: 'Visit',
+  nextVisit: 'Next visit',
   addVisit: 'Schedule a visit',
   visitCount: { one: '1 visit', other: '%{count} visits' },
   lateCounts: { missed: '%{total} missed', overdue: '%{total} overdue' },

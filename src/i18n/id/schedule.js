@@ -3,6 +3,7 @@ export const schedule = {
   yesterday: 'Kemarin',
   tomorrow: 'Besok',
   newVisit: 'Kunjungan',
+  nextVisit: 'Kunjungan berikutnya',
   addVisit: 'Jadwalkan kunjungan',
   visitCount: '%{count} kunjungan',
   lateCounts: { missed: '%{total}\u00A0terlewat', overdue: '%{total}\u00A0terlambat' },

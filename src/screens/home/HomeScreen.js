@@ -1,3 +1,4 @@
+import { ObservedBirthsCard } from './ObservedBirthsCard';
 import { ScopeSwitch } from '../../components/ScopeSwitch';
 import { Screen } from '../../components/Screen';
 import { useHomeSummary } from '../../hooks/useAgenda';
@@ -23,11 +24,13 @@ export function HomeScreen() {
       <ScopeSwitch />
       <PatientGroupCard summary={summary} filter="alert" />
       <PatientGroupCard summary={summary} filter="intrapartum" />
+      <ObservedBirthsCard births={summary.observedBirths} />
       <SyncBanners />
       {isEmpty && <FirstPatientState />}
       <ShortcutsCard />
       {!isEmpty && <VisitCards summary={summary} />}
       <PatientGroupCard summary={summary} filter="referred" />
+      <PatientGroupCard summary={summary} filter="recheck" />
       <PatientGroupCard summary={summary} filter="pastEdd" />
       <PatientGroupCard summary={summary} filter="dueSoon" />
       <HomeConsultationsCard />

@@ -1,14 +1,13 @@
+import { LabourRow } from './LabourRow';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { EDD_GA_DAYS } from '../../domain/gestation';
-import { getLabourStage, listDueObservations } from '../../domain/partograph';
 import { findOpenLabour } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
 import { formatAlerts } from '../../i18n/clinicalText';
-import { formatGestationalAge, formatShortDate, formatTime, joinParts } from '../../i18n/format';
-import { useClockStore } from '../../store/clockStore';
+import { formatGestationalAge, formatShortDate, joinParts } from '../../i18n/format';
 import { SectionCard } from './SectionCard';
 
 function AlertRow({ entry, ...rowProps }) {
@@ -24,28 +23,13 @@ function AlertRow({ entry, ...rowProps }) {
   );
 }
 
-function LabourRow({ entry, title }) {
-  const { navigate } = useNavigation();
-  const now = useClockStore((clock) => clock.now);
-  const session = findOpenLabour(entry.episode.sessions);
-  const [nextCheck] = listDueObservations(session, now);
-  return (
-    <ListRow
-      icon="timer"
-      tone="accent"
-      title={title}
-      subtitle={t(`clinical.labourStages.${getLabourStage(session).stage}`)}
-      onPress={() =>
-        navigate('Labour', { pregnancyId: session.pregnancyId, sessionId: session.id })
-      }
-    >
-      <AppText variant="secondary" tone={nextCheck.isDue ? 'amber' : undefined}>
-        {t(nextCheck.isDue ? 'home.observationDue' : 'home.nextObservation', {
-          time: formatTime(nextCheck.dueAt),
-        })}
-      </AppText>
-    </ListRow>
-  );
+function OpenLabourRow({ entry, title }) {
+  return <LabourRow title={title} session={findOpenLabour(entry.episode.sessions)} />;
+}
+
+function RecheckRow({ entry, ...rowProps }) {
+  const subtitle = formatAlerts(entry.assessment.alerts).join('\n');
+  return <ListRow icon="replay" tone="amber" subtitle={subtitle} {...rowProps} />;
 }
 
 function ReferralRow({ entry, ...rowProps }) {
@@ -70,8 +54,9 @@ function DueSoonRow({ entry, ...rowProps }) {
 
 const ROWS_BY_FILTER = {
   alert: AlertRow,
-  intrapartum: LabourRow,
+  intrapartum: OpenLabourRow,
   referred: ReferralRow,
+  recheck: RecheckRow,
   pastEdd: PastEddRow,
   dueSoon: DueSoonRow,
 };

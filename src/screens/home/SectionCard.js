@@ -10,12 +10,12 @@ import { SIZES, SPACING, TONES } from '../../constants/theme';
 import { t } from '../../i18n';
 import { joinParts } from '../../i18n/format';
 
-/** A card with the first rows of a list of `totalCount`, and a link to the whole list. */
+/** A card with the first rows of a list of `totalCount`, and with `onShowAll` a link to it. */
 export function SectionCard({ title, totalCount, isUrgent, onShowAll, children }) {
   const linkLabel = totalCount > 1 ? t('home.allCount', { total: totalCount }) : t('home.all');
   return (
     <Card role="region" aria-label={title} style={[styles.card, isUrgent && styles.urgentCard]}>
-      <Row>
+      <Row style={styles.header}>
         {isUrgent && <Icon name="warning" tone="red" />}
         <AppText
           variant="heading"
@@ -26,11 +26,17 @@ export function SectionCard({ title, totalCount, isUrgent, onShowAll, children }
         >
           {title}
         </AppText>
-        <Touchable aria-label={joinParts(linkLabel, title)} onPress={onShowAll} style={styles.link}>
-          <AppText variant="label" tone="primary">
-            {linkLabel}
-          </AppText>
-        </Touchable>
+        {onShowAll && (
+          <Touchable
+            aria-label={joinParts(linkLabel, title)}
+            onPress={onShowAll}
+            style={styles.link}
+          >
+            <AppText variant="label" tone="primary">
+              {linkLabel}
+            </AppText>
+          </Touchable>
+        )}
       </Row>
       <DividedList>{children}</DividedList>
     </Card>
@@ -50,6 +56,7 @@ export function CallableRow({ patient, children }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   urgentCard: { borderWidth: 1.5, borderColor: TONES.red.color },
+  header: { minHeight: SIZES.touchTarget },
   title: { flex: 1 },
   link: {
     minWidth: SIZES.touchTarget,

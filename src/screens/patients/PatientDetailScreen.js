@@ -1,3 +1,5 @@
+import { NextVisitRow } from '../schedule/NextVisitRow';
+import { findNextVisit } from '../../domain/visits';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -39,6 +41,7 @@ function formatSubtitle({ patient: { bloodType }, pregnancy }, { ageYears }) {
 }
 
 function SummaryCard({ episode, assessment }) {
+  const nextVisit = useClockStore(({ now }) => findNextVisit(episode.visits, now));
   return (
     <Card style={styles.summaryCard}>
       <GestationSummary episode={episode} assessment={assessment} />
@@ -46,6 +49,7 @@ function SummaryCard({ episode, assessment }) {
         <Divider />
         <DividedList>
           <RiskSummary pregnancyId={episode.pregnancy.id} assessment={assessment} />
+          {nextVisit && isUnderCare(episode) && <NextVisitRow visit={nextVisit} />}
           <ProgressLink episode={episode} />
           <IdentityRow episode={episode} />
         </DividedList>
@@ -84,11 +88,12 @@ function PatientDetail({ episode }) {
     >
       {isActive && <AlertCard pregnancyId={pregnancy.id} alerts={assessment.alerts} />}
       <RecordStateBanners episode={episode} />
+      {assessment.openReferral && <ReferralCards episode={episode} />}
       {isActive && isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
       {isActive && <PromptBanner pregnancyId={pregnancy.id} assessment={assessment} />}
       <SummaryCard episode={episode} assessment={assessment} />
       {isActive && <SuggestionBanners episode={episode} isMasked />}
-      <ReferralCards episode={episode} />
+      {!assessment.openReferral && <ReferralCards episode={episode} />}
       <CtgConclusionCard episode={episode} />
       {isActive && !isSessionSavedToday && <VisitSuggestionCard episode={episode} />}
       <SegmentPager episode={episode} />

@@ -1,11 +1,18 @@
-import { getRelativeDate } from '../../../dev/testing/relativeDates';
-import { screen } from '@testing-library/react-native';
+import { storeServerEpisode } from '../../../dev/testing/syncResults';
+import {
+  PREGNANCY_ID,
+  buildManualRisk,
+  buildEpisode,
+  buildVisit,
+} from '../../../dev/testing/recordBuilders';
+import { getRelativeInstant, getRelativeDate } from '../../../dev/testing/relativeDates';
+import { fireEvent, act, screen } from '@testing-library/react-native';
 
 import { PagerView } from '../../../dev/preview/fakes/PagerView';
 import { buildRegistration, buildSessionCreate } from '../../../dev/testing/recordChanges';
 import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
 import { signInOffline } from '../../../dev/testing/testSignIn';
-import { saveChanges } from '../../store/recordsStore';
+import { getEpisode, saveChanges } from '../../store/recordsStore';
 import { PatientListScreen } from './PatientListScreen';
 import { PATIENT_ROUTES } from './routes';
 
@@ -63,4 +70,55 @@ test('a sensitive suggestion is named only on Risk Factors', async () => {
   await pressButton('Review');
 
   expect(screen.getByText('Hepatitis B. Mark as a risk factor?')).toBeOnTheScreen();
+});
+
+describe('a stored episode', () => {
+  const closedPregnancy = { closedOn: '2026-12-01', closureReason: 'maternal_death' };
+  const plannedVisit = buildVisit({ dueAt: getRelativeInstant(1) });
+
+  async function openRoute(routeName, content) {
+    await storeServerEpisode(buildEpisode(content));
+    await renderScreen(PATIENT_ROUTES[routeName], { params: { pregnancyId: PREGNANCY_ID } });
+  }
+
+  const getDiabetesSwitch = () => screen.getByRole('switch', { name: /diabetes/i });
+  const toggleDiabetes = () => act(async () => fireEvent.press(getDiabetesSwitch()));
+
+  test('shows the date of her next visit', async () => {
+    await openRoute('PatientDetail', { visits: [plannedVisit] });
+
+    expect(screen.getByRole('button', { name: /^Tomorrow, .* 09:00$/ })).toBeOnTheScreen();
+  });
+
+  test('takes sessions again after it is reopened', async () => {
+    await openRoute('PatientDetail', { pregnancy: closedPregnancy });
+    expect(screen.queryByRole('button', { name: 'New session' })).toBeNull();
+
+    await pressButton('More actions');
+    await pressButton('Reopen pregnancy');
+
+    expect(screen.getByRole('button', { name: 'New session' })).toBeOnTheScreen();
+  });
+
+  test('keeps no period of a factor whose marking is undone', async () => {
+    await openRoute('RiskFactors');
+    await toggleDiabetes();
+
+    await pressButton('Undo');
+
+    expect(getDiabetesSwitch()).not.toBeChecked();
+    expect(screen.queryByText(/cleared by/)).toBeNull();
+  });
+
+  test('keeps the first date of a factor whose clearing is undone', async () => {
+    const manualRisk = buildManualRisk({ code: 'diabetes' });
+    await openRoute('RiskFactors', { manualRisks: [manualRisk] });
+    await toggleDiabetes();
+
+    await pressButton('Undo');
+
+    expect(getEpisode(PREGNANCY_ID).manualRisks).toMatchObject([
+      { active: true, detectedAt: manualRisk.detectedAt },
+    ]);
+  });
 });

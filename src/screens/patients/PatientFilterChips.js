@@ -2,7 +2,7 @@ import { FilterChips } from '../../components/FilterChips';
 import { t } from '../../i18n';
 
 /** These lead the row, and only while they match someone. */
-const URGENT_FILTERS = ['alert', 'intrapartum', 'referred'];
+const URGENT_FILTERS = ['alert', 'intrapartum', 'referred', 'recheck'];
 const PERMANENT_FILTERS = [
   'highRisk',
   'preterm',

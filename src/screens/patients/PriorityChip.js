@@ -6,6 +6,7 @@ const PRIORITY_CHIPS = {
   alert: { labelKey: 'clinical.referNow', tone: 'red', icon: 'emergency' },
   intrapartum: { labelKey: 'clinical.statuses.intrapartum', tone: 'accent', icon: 'timer' },
   referred: { labelKey: 'clinical.awaitingReferral', tone: 'amber', icon: 'local-hospital' },
+  recheck: { labelKey: 'patients.filters.recheck', tone: 'amber', icon: 'replay' },
   highRisk: { labelKey: 'clinical.highRisk', tone: 'red', icon: 'warning' },
   krst: { labelKey: 'patients.filters.krst', tone: 'red' },
   pastEdd: { labelKey: 'patients.filters.pastEdd', tone: 'amber' },

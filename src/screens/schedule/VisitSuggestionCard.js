@@ -13,7 +13,7 @@ import { t } from '../../i18n';
 import { formatGestationalAge, formatShortDate, joinParts } from '../../i18n/format';
 import { getPlatform } from '../../services/platform';
 import { useClockStore } from '../../store/clockStore';
-import { saveWithFeedback } from '../../store/saveWithFeedback';
+import { saveWithUndo } from '../../store/saveWithFeedback';
 import { formatDay } from './visitText';
 
 function AcceptButton({ label, pregnancyId, suggestions }) {
@@ -27,8 +27,9 @@ function AcceptButton({ label, pregnancyId, suggestions }) {
       recordType: 'visit',
       id: getPlatform().crypto.createId(),
       content: { pregnancyId, kind, dueAt },
+      undoContent: { deletedAt: new Date().toISOString() },
     }));
-    await saveWithFeedback(changes, t('schedule.suggestion.saved', { count: changes.length }));
+    await saveWithUndo(changes, t('schedule.suggestion.saved', { count: changes.length }));
     isSavingRef.current = false;
   }
 
