@@ -8,17 +8,18 @@ import { getLanguage, t } from '../i18n';
 
 const IOS_LOCALES = { id: 'id-ID', en: 'en-GB' };
 
-function AndroidPicker({ mode, value, minimumDate, maximumDate, onConfirm, onDismiss }) {
+function AndroidPicker({ mode, value, maximumDate, onConfirm, onDismiss }) {
   // The declarative picker resets the dialog's selection whenever its parent renders.
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
       maximumDate,
       is24Hour: true,
       onValueChange: (event, date) => onConfirm(date),
       onDismiss,
+      // A picker that stayed mounted without its dialog could not be opened again.
+      onError: onDismiss,
     }),
   );
   useEffect(() => {
@@ -27,7 +28,7 @@ function AndroidPicker({ mode, value, minimumDate, maximumDate, onConfirm, onDis
   return null;
 }
 
-function IosPicker({ mode, title, value, minimumDate, maximumDate, onConfirm, onDismiss }) {
+function IosPicker({ mode, title, value, maximumDate, onConfirm, onDismiss }) {
   const [selectedDate, setSelectedDate] = useState(value);
   return (
     <BottomSheet title={title} onClose={onDismiss}>
@@ -37,7 +38,6 @@ function IosPicker({ mode, title, value, minimumDate, maximumDate, onConfirm, on
         themeVariant="light"
         locale={IOS_LOCALES[getLanguage()]}
         value={selectedDate}
-        minimumDate={minimumDate}
         maximumDate={maximumDate}
         onValueChange={(event, date) => setSelectedDate(date)}
         style={styles.spinner}
@@ -47,8 +47,14 @@ function IosPicker({ mode, title, value, minimumDate, maximumDate, onConfirm, on
   );
 }
 
+const PlatformPicker = Platform.select({ android: AndroidPicker, ios: IosPicker });
+
 /** Open while mounted. `mode` is 'date' or 'time'; dates are Date objects in local time. */
-export const DateTimePicker = Platform.select({ android: AndroidPicker, ios: IosPicker });
+export function DateTimePicker({ value, maximumDate, ...pickerProps }) {
+  // The iOS spinner shows `maximumDate` for a later value, and reports no change.
+  const initialValue = maximumDate && value > maximumDate ? maximumDate : value;
+  return <PlatformPicker value={initialValue} maximumDate={maximumDate} {...pickerProps} />;
+}
 
 const styles = StyleSheet.create({
   spinner: { alignSelf: 'center' },

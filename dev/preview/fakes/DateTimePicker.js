@@ -15,15 +15,7 @@ const INPUT_STYLE = {
   font: '20px Roboto, sans-serif',
 };
 
-export function DateTimePicker({
-  mode,
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onDismiss,
-}) {
+export function DateTimePicker({ mode, title, value, maximumDate, onConfirm, onDismiss }) {
   const pattern = PATTERNS[mode];
   const [text, setText] = useState(format(value, pattern));
   return (
@@ -32,7 +24,6 @@ export function DateTimePicker({
         type={mode}
         aria-label={title}
         defaultValue={text}
-        min={minimumDate && format(minimumDate, pattern)}
         max={maximumDate && format(maximumDate, pattern)}
         onChange={(event) => setText(event.target.value)}
         style={INPUT_STYLE}

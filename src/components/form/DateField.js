@@ -48,16 +48,8 @@ function PickerButton({ label, text, placeholder, isInvalid, isBorderless, onPre
   );
 }
 
-/** Its value, the limits and `initialDate` (where an empty field's picker opens) are calendar dates. */
-export function DateField({
-  name,
-  label,
-  hint,
-  isRequired,
-  minimumDate,
-  maximumDate,
-  initialDate,
-}) {
+/** Its value, `maximumDate` and `initialDate` (where an empty field's picker opens) are calendar dates. */
+export function DateField({ name, label, hint, isRequired, maximumDate, initialDate }) {
   const { value, setValue, error } = useField(name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { DateTimePicker } = getPlatform();
@@ -83,7 +75,6 @@ export function DateField({
           mode="date"
           title={label}
           value={pickerDate ? parseISO(pickerDate) : new Date()}
-          minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
           onConfirm={handleConfirm}
           onDismiss={() => setIsPickerOpen(false)}
