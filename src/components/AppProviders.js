@@ -5,6 +5,7 @@ import { MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { COLORS, TONES } from '../constants/theme';
+import { useIsModalOpen } from '../hooks/useModal';
 import { FeedbackHost } from './FeedbackHost';
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -22,6 +23,21 @@ const PAPER_THEME = {
 };
 const PAPER_SETTINGS = { icon: Icon };
 
+/** Paper's modals are ordinary views, so a screen reader would also reach the screen below one. */
+function ScreenContainer({ children }) {
+  const isModalOpen = useIsModalOpen();
+  return (
+    <Column
+      isExpanded
+      collapsable={false}
+      accessibilityElementsHidden={isModalOpen}
+      importantForAccessibility={isModalOpen ? 'no-hide-descendants' : 'auto'}
+    >
+      {children}
+    </Column>
+  );
+}
+
 /** An `overlay` element covers the screens, dialogs and sheets, which stay mounted below it. */
 export function AppProviders({ overlay, children }) {
   return (
@@ -30,7 +46,7 @@ export function AppProviders({ overlay, children }) {
         <KeyboardProvider>
           <Column isExpanded collapsable={false} aria-hidden={Boolean(overlay)}>
             <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
-              {children}
+              <ScreenContainer>{children}</ScreenContainer>
               <FeedbackHost />
             </PaperProvider>
           </Column>

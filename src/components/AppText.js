@@ -12,6 +12,7 @@ export function AppText({ variant = 'body', tone, isCentered, isBold, style, ...
         tone && { color: TONES[tone].color },
         isCentered && styles.centered,
         isBold && styles.bold,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...textProps}
@@ -24,4 +25,6 @@ const styles = StyleSheet.create({
   text: { color: COLORS.text, flexShrink: 1 },
   centered: { textAlign: 'center' },
   bold: { fontWeight: '700' },
+  // A fixed line height that exceeds the frame by a rounding error shrinks the font to 4 points.
+  fitted: { lineHeight: undefined },
 });

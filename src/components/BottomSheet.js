@@ -1,18 +1,30 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../constants/theme';
+import { useModal } from '../hooks/useModal';
 import { t } from '../i18n';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { ListRow } from './ListRow';
 
+const MAX_HEIGHT_RATIO = 0.92;
+
 /** A modal panel within thumb reach. It is open while it is mounted and holds no text input. */
 export function BottomSheet({ title, onClose, children }) {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  useModal();
+  const insets = useSafeAreaInsets();
+  // On iOS a percentage would refer to Paper's shadow layer, which is only as tall as the sheet.
+  const maxHeight = MAX_HEIGHT_RATIO * (useWindowDimensions().height - insets.top);
+  const padding = {
+    paddingTop: SPACING.sm,
+    paddingRight: insets.right + SPACING.lg,
+    paddingBottom: insets.bottom + SPACING.lg,
+    paddingLeft: insets.left + SPACING.lg,
+  };
   return (
     <Portal>
       <Modal
@@ -20,13 +32,9 @@ export function BottomSheet({ title, onClose, children }) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.cancel')}
         style={styles.wrapper}
-        contentContainerStyle={styles.sheet}
+        contentContainerStyle={[styles.sheet, { maxHeight }]}
       >
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <ScrollView role="dialog" aria-label={title} contentContainerStyle={padding}>
           <Row isSpaced>
             <AppText variant="title" role="heading" aria-level={2}>
               {title}
@@ -76,10 +84,8 @@ export function OverflowMenu({ actions }) {
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '92%',
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     backgroundColor: COLORS.surface,
   },
-  content: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { SHADOWS, SIZES, SPACING } from '../constants/theme';
+import { RAISED_FAB_OFFSET, SHADOWS, SIZES, SPACING } from '../constants/theme';
 import { useFeedbackStore } from '../store/feedbackStore';
 import { Button } from './Button';
 
-const SNACKBAR_CLEARANCE = 84;
-
 export function Fab({ icon = 'add', label, onPress, bottomInset }) {
   const hasSnackbar = useFeedbackStore((state) => state.snackbar !== null);
-  const bottom = bottomInset + (hasSnackbar ? SNACKBAR_CLEARANCE : SPACING.lg);
+  const bottom = bottomInset + (hasSnackbar ? RAISED_FAB_OFFSET : SPACING.lg);
   return (
     <Button isPill icon={icon} label={label} onPress={onPress} style={[styles.fab, { bottom }]} />
   );

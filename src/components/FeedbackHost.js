@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 
 import { COLORS, RADII, SPACING } from '../constants/theme';
+import { useModal } from '../hooks/useModal';
 import { t } from '../i18n';
 import { answerConfirmation, hideSnackbar, useFeedbackStore } from '../store/feedbackStore';
 import { AppText } from './AppText';
@@ -20,6 +22,7 @@ function ConfirmationDialog({
   cancelLabel = t('common.cancel'),
   tone,
 }) {
+  useModal();
   return (
     <Portal>
       <Dialog visible onDismiss={() => answerConfirmation(false)} style={styles.dialog}>
@@ -47,6 +50,7 @@ function ConfirmationDialog({
 /** Renders the snackbar and the confirmation dialog of the feedback store. */
 export function FeedbackHost() {
   const { snackbar, confirmation } = useFeedbackStore();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <>
       {snackbar && (
@@ -56,7 +60,7 @@ export function FeedbackHost() {
           action={snackbar.action}
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={() => hideSnackbar(snackbar.id)}
-          wrapperStyle={styles.snackbarWrapper}
+          wrapperStyle={{ bottom: keyboardHeight + FOOTER_CLEARANCE }}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -71,6 +75,5 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: RADII.card, backgroundColor: COLORS.surface },
   dialogContent: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
   message: { maxHeight: 300 },
-  snackbarWrapper: { bottom: FOOTER_CLEARANCE },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADII.input },
 });

@@ -2,9 +2,9 @@ import { Circle, Svg } from 'react-native-svg';
 
 import { COLORS, TONES } from '../constants/theme';
 
-export function Logo({ size = 112 }) {
+export function Logo() {
   return (
-    <Svg width={size} height={size} viewBox="0 0 112 112" aria-hidden>
+    <Svg width={112} height={112} aria-hidden>
       <Circle cx={56} cy={56} r={56} fill={COLORS.surface} />
       <Circle cx={56} cy={56} r={42} fill={TONES.primary.color} />
       <Circle cx={62} cy={63} r={28} fill={TONES.primary.background} />

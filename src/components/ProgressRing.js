@@ -4,7 +4,7 @@ import { Circle } from 'react-native-progress';
 import { COLORS, TONES } from '../constants/theme';
 
 /** A ring filled to `progress` (0 to 1), with `children` in its centre. */
-export function ProgressRing({ progress, size, thickness = size / 11, children }) {
+export function ProgressRing({ progress, size, children }) {
   return (
     <View style={{ width: size, height: size }}>
       <View aria-hidden>
@@ -13,7 +13,7 @@ export function ProgressRing({ progress, size, thickness = size / 11, children }
           animated={false}
           progress={Math.min(progress, 1)}
           size={size}
-          thickness={thickness}
+          thickness={size / 11}
           borderWidth={0}
           strokeCap={progress > 0 ? 'round' : 'butt'}
           color={COLORS.ring}

@@ -11,11 +11,14 @@ import { Fab } from './Fab';
 import { Column } from './Layout';
 import { ScreenHeader } from './ScreenHeader';
 
+/** Without a footer, the room above the keyboard for a submit button below the focused field. */
+const INLINE_BUTTON_HEIGHT = SIZES.touchTarget + 2 * SPACING.md;
+
 /**
  * The frame of every screen: gradient, safe areas, header and scrolling content. A tab gets a large
  * title and any other screen a back button. `footer` stays above the keyboard, `fab` holds Fab
  * props, and `onRefresh` (async) enables pull-to-refresh. With `isScrollable={false}` the children
- * fill the screen without margins.
+ * fill the screen without margins. `keyboardMode` is the `mode` of KeyboardAwareScrollView.
  */
 export function Screen({
   title,
@@ -26,6 +29,7 @@ export function Screen({
   onRefresh,
   isScrollable = true,
   scrollRef,
+  keyboardMode,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -54,7 +58,8 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={footerHeight + SIZES.touchTarget}
+          mode={keyboardMode}
+          bottomOffset={(footer ? footerHeight : INLINE_BUTTON_HEIGHT) + SIZES.touchTarget}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -43,8 +43,11 @@ export const RADII = { card: 20, row: 16, button: 14, input: 12, chip: 12, pill:
 
 export const SIZES = { touchTarget: 48, icon: 24, smallIcon: 20, chipIcon: 15, fab: 56 };
 
-/** The bottom padding that lets a list scroll clear of the FAB. */
-export const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
+/** The FAB's distance from the bottom while a snackbar shows. */
+export const RAISED_FAB_OFFSET = 84;
+
+/** The bottom padding that keeps a list's last row clear of the FAB, also when it is raised. */
+export const FAB_CLEARANCE = RAISED_FAB_OFFSET + SIZES.fab + SPACING.sm;
 
 export const TEXT_STYLES = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

@@ -42,9 +42,10 @@ function TabButton({ tab, isSelected, onPress }) {
 }
 
 function TabBar({ tabs, state, navigation }) {
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const { right, bottom, left } = useSafeAreaInsets();
+  const padding = { paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom }]}>
+    <View role="tablist" style={[styles.bar, padding]}>
       {tabs.map((tab, index) => (
         <TabButton
           key={tab.name}

@@ -7,7 +7,7 @@ import { Column } from '../Layout';
 import { Touchable } from '../Touchable';
 import { Field, useField } from './Field';
 
-export function Checkbox({ label, tone = 'primary', isChecked, onChange }) {
+function Checkbox({ label, tone = 'primary', isChecked, onChange }) {
   return (
     <Touchable
       role="checkbox"
@@ -40,7 +40,7 @@ export function CheckboxField({ name, label, hint, tone, uncheckedValue = false 
 }
 
 /** Its value is the list of the checked `options` (`{ value, label }`). */
-export function ChecklistField({ name, label, hint, options }) {
+export function ChecklistField({ name, hint, options }) {
   const { value, setValue, error } = useField(name);
   const checkedValues = value ?? [];
 
@@ -50,8 +50,8 @@ export function ChecklistField({ name, label, hint, options }) {
   }
 
   return (
-    <Field name={name} label={label} hint={hint} error={error}>
-      <Column role="group" aria-label={label}>
+    <Field name={name} hint={hint} error={error}>
+      <Column role="group">
         {options.map((option) => (
           <Checkbox
             key={option.value}

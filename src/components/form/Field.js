@@ -42,7 +42,7 @@ export function Field({ name, label, hint, error, errorMessages, children }) {
       {label && <AppText variant="label">{label}</AppText>}
       {children}
       {error && (
-        <AppText variant="chip" tone="red" role="alert" aria-live="polite">
+        <AppText variant="chip" tone="red" role="alert" accessibilityLiveRegion="polite">
           {errorMessages?.[error.code] ?? formatError(error, 'errors.invalid')}
         </AppText>
       )}

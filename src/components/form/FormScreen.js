@@ -48,7 +48,7 @@ function DraftBanner({ form }) {
 }
 
 function FormFooter({ form, submitLabel, submitTone }) {
-  // The numeric keypad of iOS has no return key, so the footer offers the way to the next field.
+  // The return key of a multiline field adds a line, so the footer offers the way to the next field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <>
@@ -94,7 +94,8 @@ export function FormScreen({ form, submitLabel, submitTone, children, ...screenP
   );
   return (
     <FormContext value={form}>
-      <Screen scrollRef={scrollRef} footer={footer} {...screenProps}>
+      {/* In the default mode, Android cannot scroll a short form out from under the keyboard. */}
+      <Screen scrollRef={scrollRef} keyboardMode="layout" footer={footer} {...screenProps}>
         <Column ref={contentRef} collapsable={false} gap="md" style={styles.content}>
           {form.isDraftRestored && <DraftBanner form={form} />}
           {children}
@@ -105,5 +106,6 @@ export function FormScreen({ form, submitLabel, submitTone, children, ...screenP
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  // The margin cancels the Screen's gap before the keyboard's spacer view.
+  content: { flexGrow: 1, marginBottom: -SPACING.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { COLORS, SIZES, SPACING, TEXT_STYLES, TONES } from '../../constants/theme';
+import { t } from '../../i18n';
 import { AppText } from '../AppText';
 import { boxStyles, Field, useField } from './Field';
 
@@ -53,6 +54,8 @@ export function InputField({
 
   const nextFieldProps = {
     enterKeyHint: 'next',
+    // The button that iOS shows above a numeric keypad. Its default label is English.
+    inputAccessoryViewButtonLabel: t('common.form.next'),
     submitBehavior: 'submit',
     onSubmitEditing: () => KeyboardController.setFocusTo('next'),
   };

@@ -8,8 +8,6 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   moreActions: 'More actions',
-  no: 'No',
-  yes: 'Yes',
   retry: 'Try again',
   save: 'Save',
   today: 'Today',
@@ -37,6 +35,7 @@ export const common = {
   form: {
     chooseDate: 'Choose date',
     chooseDateTime: 'Choose date and time',
+    next: 'Next',
     nextField: 'Next field',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
@@ -54,6 +53,11 @@ export const common = {
   missingRecord: {
     title: 'Record not available',
     message: 'This record is not on this phone. It may still be downloading.',
+  },
+  missingServer: {
+    title: 'No server address',
+    message:
+      'This copy of Purnama cannot connect. Ask its provider to build it with an https:// address in EXPO_PUBLIC_API_URL.',
   },
   errors: {
     required: 'This field is required.',

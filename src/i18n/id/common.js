@@ -8,8 +8,6 @@ export const common = {
   done: 'Selesai',
   loading: 'Memuat',
   moreActions: 'Tindakan lain',
-  no: 'Tidak',
-  yes: 'Ya',
   retry: 'Coba lagi',
   save: 'Simpan',
   today: 'Hari ini',
@@ -37,6 +35,7 @@ export const common = {
   form: {
     chooseDate: 'Pilih tanggal',
     chooseDateTime: 'Pilih tanggal dan jam',
+    next: 'Lanjut',
     nextField: 'Isian berikutnya',
     showPassword: 'Tampilkan kata sandi',
     hidePassword: 'Sembunyikan kata sandi',
@@ -54,6 +53,11 @@ export const common = {
   missingRecord: {
     title: 'Catatan tidak tersedia',
     message: 'Catatan ini belum ada di HP ini. Mungkin masih diunduh.',
+  },
+  missingServer: {
+    title: 'Alamat server belum diatur',
+    message:
+      'Aplikasi Purnama ini tidak dapat terhubung. Minta penyedianya membuat ulang aplikasi dengan alamat https:// di EXPO_PUBLIC_API_URL.',
   },
   errors: {
     required: 'Wajib diisi.',
