@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { AppProviders } from './components/AppProviders';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { MissingServerScreen } from './components/MissingServerScreen';
 import { useClockTicks } from './hooks/useClockTicks';
 import { setLanguage } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -25,12 +26,15 @@ export function App({ platform }) {
   useClockTicks();
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
   const isCovered = useAppLockStore(selectIsCovered);
+  const isLockEnabled = useAppLockStore((state) => state.isEnabled);
+  const { apiUrl, AppSwitcherProtection } = platform;
 
   return (
     <ErrorBoundary>
       <AppProviders overlay={isSignedIn && isCovered && <LockScreen />}>
         <StatusBar style="dark" />
-        <RootNavigator />
+        {isLockEnabled && <AppSwitcherProtection />}
+        {apiUrl ? <RootNavigator /> : <MissingServerScreen />}
       </AppProviders>
     </ErrorBoundary>
   );

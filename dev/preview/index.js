@@ -27,6 +27,7 @@ const previewPlatform = {
   network,
   notifications,
   secureStore,
+  AppSwitcherProtection: () => null,
   DateTimePicker,
   PagerView,
 };

@@ -41,6 +41,7 @@ export function createTestPlatform(overrides) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     notifications: createFakeNotifications(),
+    AppSwitcherProtection: () => null,
     ...overrides,
   };
 }

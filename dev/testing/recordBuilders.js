@@ -49,7 +49,7 @@ function buildPregnancyChild(recordType, defaults, overrides) {
   return buildRecord(recordType, { pregnancyId: PREGNANCY_ID, ...defaults, ...overrides });
 }
 
-export function buildPatient({ id = PATIENT_ID, ...overrides } = {}) {
+function buildPatient({ id = PATIENT_ID, ...overrides } = {}) {
   return buildRecord('patient', {
     id,
     patientId: id,

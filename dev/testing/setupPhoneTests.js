@@ -16,6 +16,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // An icon whose font is not loaded updates its state after the test has ended.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+// @react-navigation/stack causes this warning when it is imported.
+const IGNORED_WARNING_PATTERN = /^InteractionManager has been deprecated/;
+const logWarning = console.warn;
+console.warn = (...args) => {
+  if (!IGNORED_WARNING_PATTERN.test(args[0])) logWarning(...args);
+};
+
 let consoleError;
 
 beforeEach(() => {

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import PagerView from 'react-native-pager-view';
 
+import { resolveApiUrl } from './apiUrl';
 import { appState } from './appState';
+import { AppSwitcherProtection } from './AppSwitcherProtection';
 import { crypto } from './crypto';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
@@ -12,7 +14,7 @@ import { notifications } from './notifications';
 import { secureStore } from './secureStore';
 
 export const nativePlatform = {
-  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, { isDevelopment: __DEV__ }),
   appState,
   crypto,
   documents,
@@ -22,6 +24,7 @@ export const nativePlatform = {
   network,
   notifications,
   secureStore,
+  AppSwitcherProtection,
   DateTimePicker,
   PagerView,
 };

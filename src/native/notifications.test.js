@@ -1,9 +1,12 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { notifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -38,4 +41,15 @@ test('the tap that started the app reaches the subscriber and is cleared', () =>
 
   expect(listener.mock.calls).toEqual([[data]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('the reminder channel is registered only on Android', async () => {
+  await notifications.registerChannel('Reminders');
+
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.select({
+      android: [['visit-reminders', { name: 'Reminders', importance: 6 }]],
+      ios: [],
+    }),
+  );
 });

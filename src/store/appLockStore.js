@@ -5,8 +5,11 @@ import { getPlatform } from '../services/platform';
 import { useAuthStore } from './authStore';
 
 export const LOCK_TIMEOUT_MS = 60_000;
-/** The setting belongs to the phone, like the biometrics and the PIN that it uses. */
-const ENABLED_KEY = 'purnama/settings/isAppLockEnabled';
+/**
+ * The setting belongs to the phone, like the biometrics and the PIN that it uses. It is in the
+ * secure store with the tokens, which iOS keeps when the app is reinstalled.
+ */
+const ENABLED_KEY = 'purnama.isAppLockEnabled';
 const UNLOCKED_STATE = { isLocked: false, backgroundedAt: null };
 
 /** `backgroundedAt` is the time in milliseconds at which the app left the foreground, else null. */
@@ -32,8 +35,8 @@ function handleAppStateChange(isForeground) {
 
 /** Runs at the app's start, before the sign-in is restored, and locks the app if enabled. */
 export async function restoreAppLock() {
-  const { appState, keyValueStore } = getPlatform();
-  const isEnabled = (await keyValueStore.getItem(ENABLED_KEY)) === 'true';
+  const { appState, secureStore } = getPlatform();
+  const isEnabled = (await secureStore.getItem(ENABLED_KEY)) === 'true';
   useAppLockStore.setState({ isEnabled, isLocked: isEnabled, backgroundedAt: null });
   unsubscribeFromAppState?.();
   unsubscribeFromAppState = appState.subscribe(handleAppStateChange);
@@ -47,7 +50,7 @@ const authenticateUser = () =>
 /** Enabling takes effect only after a successful authentication, which proves that unlocking works. */
 export async function setAppLockEnabled(isEnabled) {
   if (isEnabled && !(await authenticateUser())) return;
-  await getPlatform().keyValueStore.setItem(ENABLED_KEY, String(isEnabled));
+  await getPlatform().secureStore.setItem(ENABLED_KEY, String(isEnabled));
   useAppLockStore.setState({ isEnabled, ...UNLOCKED_STATE });
 }
 
