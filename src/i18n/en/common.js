@@ -54,6 +54,12 @@ export const common = {
     title: 'Record not available',
     message: 'This record is not on this phone. It may still be downloading.',
   },
+  storedData: {
+    offline: 'You are offline. This is what was last saved on this phone.',
+    failed: 'Could not update. This is what was last saved on this phone.',
+    missingTitle: 'No connection',
+    missingMessage: 'This is not saved on this phone yet. It loads once you are connected.',
+  },
   missingServer: {
     title: 'No server address',
     message:

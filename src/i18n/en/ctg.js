@@ -23,12 +23,6 @@ export const ctg = {
     title: 'Trace not available',
     message: 'You no longer have access to this trace.',
   },
-  storedData: {
-    offline: 'You are offline. This is what was last saved on this phone.',
-    failed: 'Could not update. This is what was last saved on this phone.',
-    missingTitle: 'No connection',
-    missingMessage: 'This is not saved on this phone yet. It loads once you are connected.',
-  },
   chart: {
     label: 'Chart of fetal heart rate and contractions',
     fhr: 'FHR (bpm)',

@@ -54,6 +54,12 @@ export const common = {
     title: 'Catatan tidak tersedia',
     message: 'Catatan ini belum ada di HP ini. Mungkin masih diunduh.',
   },
+  storedData: {
+    offline: 'Tidak ada koneksi. Ini data terakhir yang tersimpan di HP.',
+    failed: 'Gagal memperbarui. Ini data terakhir yang tersimpan di HP.',
+    missingTitle: 'Tidak ada koneksi',
+    missingMessage: 'Data ini belum tersimpan di HP dan akan dimuat setelah ada koneksi.',
+  },
   missingServer: {
     title: 'Alamat server belum diatur',
     message:

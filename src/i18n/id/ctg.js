@@ -23,12 +23,6 @@ export const ctg = {
     title: 'Rekaman tidak tersedia',
     message: 'Anda tidak lagi memiliki akses ke rekaman ini.',
   },
-  storedData: {
-    offline: 'Tidak ada koneksi. Ini data terakhir yang tersimpan di HP.',
-    failed: 'Gagal memperbarui. Ini data terakhir yang tersimpan di HP.',
-    missingTitle: 'Tidak ada koneksi',
-    missingMessage: 'Data ini belum tersimpan di HP dan akan dimuat setelah ada koneksi.',
-  },
   chart: {
     label: 'Grafik denyut jantung janin dan kontraksi',
     fhr: 'DJJ (/menit)',

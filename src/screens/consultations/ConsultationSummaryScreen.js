@@ -1,8 +1,8 @@
 import { getConsultationResource } from '../../api/resources';
 import { Screen } from '../../components/Screen';
+import { NoDataScreen } from '../../components/ServerStates';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
-import { NoDataScreen } from '../ctg/ServerStates';
 import { PatientSummary } from './PatientSummary';
 import { WithdrawnBanner } from './StatusCard';
 

@@ -1,11 +1,11 @@
 import { CONSULTATION_LIST_RESOURCE } from '../../api/resources';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
+import { ServerList } from '../../components/ServerList';
 import { EmptyState } from '../../components/States';
 import { useServerList } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { CtgListLink } from '../ctg/CtgListLink';
-import { ServerList } from '../ctg/ServerList';
 import { ConsultationCard } from './ConsultationRow';
 
 export function ConsultationsScreen({ navigation }) {

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
+import { OfflineBanner } from '../../components/ServerStates';
 import { COLORS, SIZES, SPACING, TEXT_STYLES, TONES } from '../../constants/theme';
 import { canSendMessage } from '../../domain/consultations';
 import { useServerAction } from '../../hooks/useServerAction';
@@ -19,7 +20,6 @@ import {
   saveMessageText,
   useMessageText,
 } from '../../store/messageDrafts';
-import { OfflineBanner } from '../ctg/ServerStates';
 
 const MAX_INPUT_HEIGHT = 120;
 

@@ -1,9 +1,9 @@
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { OfflineBanner } from '../../components/ServerStates';
 import { useIsOnline } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { formatError } from '../../i18n/format';
-import { OfflineBanner } from '../ctg/ServerStates';
 
 /** The footer of a form that is sent to the server. `errorActions` go with its failure. */
 export function SendFooter({ form, label, errorActions }) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getCtgResource } from '../../api/resources';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { NoDataScreen, StaleDataBanner } from '../../components/ServerStates';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { joinParts } from '../../i18n/format';
@@ -12,7 +13,6 @@ import { CtgLinkCard } from './CtgLinkCard';
 import { formatRecording } from './ctgText';
 import { CtgWarningBanners } from './CtgWarnings';
 import { FullScreenButton } from './FullScreenButton';
-import { NoDataScreen, StaleDataBanner } from './ServerStates';
 
 function ConsultationButton({ ctg: { id: ctgId, pregnancyId, consultationId } }) {
   const navigation = useNavigation();

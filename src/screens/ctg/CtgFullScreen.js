@@ -7,13 +7,13 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { NoDataScreen } from '../../components/ServerStates';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { TraceCaption, TraceLegend } from './chart/TraceCard';
 import { TraceChart } from './chart/TraceChart';
 import { formatRecording } from './ctgText';
-import { NoDataScreen } from './ServerStates';
 
 const SIDE_PANEL_WIDTH = 128;
 

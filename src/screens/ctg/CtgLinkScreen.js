@@ -4,6 +4,7 @@ import { getCtgResource } from '../../api/resources';
 import { Banner } from '../../components/Banner';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { NoDataScreen, OfflineBanner } from '../../components/ServerStates';
 import { SPACING } from '../../constants/theme';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useIsOnline, useServerData } from '../../hooks/useServerData';
@@ -16,7 +17,6 @@ import { linkCtg } from '../../store/ctgActions';
 import { requestConfirmation, showSnackbar } from '../../store/feedbackStore';
 import { PatientPicker } from '../patients/PatientPicker';
 import { formatInstant, formatRecording } from './ctgText';
-import { NoDataScreen, OfflineBanner } from './ServerStates';
 
 /** Shows what tells two patients of the same name apart. */
 function confirmPatient(ctg, episode) {

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { CTG_LIST_RESOURCE } from '../../api/resources';
 import { Screen } from '../../components/Screen';
+import { ServerList } from '../../components/ServerList';
 import { EmptyState } from '../../components/States';
 import { useServerList } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { CtgCard } from './CtgCard';
-import { ServerList } from './ServerList';
 
 /** An upload has no realtime event. */
 const POLL_INTERVAL_MS = 20_000;

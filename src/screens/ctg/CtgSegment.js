@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { getPregnancyCtgsResource } from '../../api/resources';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
+import { NoDataState, StaleDataBanner } from '../../components/ServerStates';
 import { EmptyState } from '../../components/States';
 import { useServerList } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { CtgCard } from './CtgCard';
-import { NoDataState, StaleDataBanner } from './ServerStates';
 
 function findConclusion({ ctgConclusions }, ctg) {
   return ctgConclusions.find((record) => record.ctgId === ctg.id && !record.isWithdrawn)

@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
+import { OfflineBanner } from '../../components/ServerStates';
 import { useAccount } from '../../hooks/useAccount';
 import { t } from '../../i18n';
 import { refreshMembers } from '../../store/facilityActions';
-import { OfflineBanner } from '../ctg/ServerStates';
 import { SettingsGroup } from '../profile/SettingsGroup';
 import { ActiveMemberRow, FormerMemberRow } from './MemberRows';
 import { PendingInvitations } from './PendingInvitations';

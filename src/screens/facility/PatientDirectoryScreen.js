@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SearchBar } from '../../components/SearchBar';
+import { ServerList } from '../../components/ServerList';
 import { EmptyState } from '../../components/States';
 import { SPACING } from '../../constants/theme';
 import { findFieldSchema } from '../../hooks/formValidation';
@@ -20,7 +21,6 @@ import { useServerAction } from '../../hooks/useServerAction';
 import { t } from '../../i18n';
 import { transferPatient } from '../../store/facilityActions';
 import { requestConfirmation, showSnackbar } from '../../store/feedbackStore';
-import { ServerList } from '../ctg/ServerList';
 import { OwnerSheet } from './OwnerSheet';
 import { usePatientDirectory } from './usePatientDirectory';
 

@@ -1,9 +1,9 @@
 import { HISTORY_RESOURCE } from '../../../api/resources';
 import { Screen } from '../../../components/Screen';
+import { ServerList } from '../../../components/ServerList';
 import { EmptyState } from '../../../components/States';
 import { useServerList } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
-import { ServerList } from '../../ctg/ServerList';
 import { ConsultationCard } from '../ConsultationRow';
 
 export function HistoryScreen({ navigation }) {

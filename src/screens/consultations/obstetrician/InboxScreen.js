@@ -1,10 +1,10 @@
 import { CLAIMS_RESOURCE, QUEUE_RESOURCE } from '../../../api/resources';
 import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
+import { ServerList } from '../../../components/ServerList';
 import { EmptyState } from '../../../components/States';
 import { useServerData, useServerList } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
-import { ServerList } from '../../ctg/ServerList';
 import { SectionHeading } from '../../schedule/SectionHeading';
 import { ConsultationCard } from '../ConsultationRow';
 import { QueueCard } from './QueueCard';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { OverflowMenu } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { OfflineBanner } from '../../../components/ServerStates';
 import { useServerAction } from '../../../hooks/useServerAction';
 import { useIsOnline } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
 import { closeConsultation, releaseConsultation } from '../../../store/consultationActions';
 import { requestConfirmation, showSnackbar } from '../../../store/feedbackStore';
-import { OfflineBanner } from '../../ctg/ServerStates';
 
 /** Confirms with the texts of `consultations.<name>`, runs `action` and leaves the screen. */
 function useFinalAction(name, action) {

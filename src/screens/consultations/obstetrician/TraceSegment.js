@@ -2,6 +2,7 @@ import { getCtgResource } from '../../../api/resources';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
+import { NoDataState } from '../../../components/ServerStates';
 import { useServerData } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
 import { TraceCard } from '../../ctg/chart/TraceCard';
@@ -10,7 +11,6 @@ import { CtgFiguresCard } from '../../ctg/CtgFigures';
 import { formatRecording } from '../../ctg/ctgText';
 import { CtgWarningBanners } from '../../ctg/CtgWarnings';
 import { FullScreenButton } from '../../ctg/FullScreenButton';
-import { NoDataState } from '../../ctg/ServerStates';
 import { StatusChip } from '../StatusChip';
 
 function Trace({ ctgId }) {

@@ -1,9 +1,9 @@
 // The states of a `query`, which is the result of useServerData or useServerList.
-import { Banner } from '../../components/Banner';
-import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../components/States';
-import { useIsOnline } from '../../hooks/useServerData';
-import { t } from '../../i18n';
+import { useIsOnline } from '../hooks/useServerData';
+import { t } from '../i18n';
+import { Banner } from './Banner';
+import { Screen } from './Screen';
+import { EmptyState, ErrorState, LoadingState } from './States';
 
 /** Explains why `query` has no data. `feature` holds the texts for a resource without access. */
 export function NoDataState({ query, feature = 'ctg' }) {
@@ -14,8 +14,8 @@ export function NoDataState({ query, feature = 'ctg' }) {
       <EmptyState
         icon="cloud-off"
         tone="neutral"
-        title={t('ctg.storedData.missingTitle')}
-        message={t('ctg.storedData.missingMessage')}
+        title={t('common.storedData.missingTitle')}
+        message={t('common.storedData.missingMessage')}
       />
     );
   }
@@ -45,11 +45,11 @@ export function StaleDataBanner({ query }) {
   return isOnline ? (
     <Banner
       tone="amber"
-      message={t('ctg.storedData.failed')}
+      message={t('common.storedData.failed')}
       actions={[{ label: t('common.retry'), onPress: query.refetch }]}
     />
   ) : (
-    <Banner tone="neutral" icon="cloud-off" message={t('ctg.storedData.offline')} />
+    <Banner tone="neutral" icon="cloud-off" message={t('common.storedData.offline')} />
   );
 }
 

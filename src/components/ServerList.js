@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { CardList } from '../../components/CardList';
-import { Column } from '../../components/Layout';
-import { SPACING } from '../../constants/theme';
+import { SPACING } from '../constants/theme';
+import { CardList } from './CardList';
+import { Column } from './Layout';
 import { NoDataState, StaleDataBanner } from './ServerStates';
 
 /** A CardList of the items of `query` below `header`, with its loading, error and offline states. */
