@@ -1,5 +1,6 @@
 """The start of every write: the facility lock, the author and the clock."""
 
+from collections import deque
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
@@ -11,6 +12,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from purnama.auth.models import User
 from purnama.auth.revocation import reject_revoked_user
 from purnama.facilities.models import Facility
+from purnama.records.models import Record
+
+
+@dataclass
+class WriteCache:
+    """Saves queries in an upload. The facility lock keeps it valid until the transaction ends."""
+
+    # Keyed by the id or alias under which each record was found or created.
+    records_by_id: dict[UUID, Record] = field(default_factory=dict)
+    unallocated_ids: set[UUID] = field(default_factory=set)
+    reserved_revisions: deque[int] = field(default_factory=deque)
 
 
 @dataclass(frozen=True)
@@ -23,6 +35,7 @@ class WriteContext:
     # The time at which the author saved. It is displayed and decides nothing.
     saved_at: datetime
     operation_id: UUID = field(default_factory=uuid4)
+    cache: WriteCache = field(default_factory=WriteCache)
 
 
 async def begin_write(db: AsyncSession, author: User, facility_id: UUID | None) -> WriteContext:

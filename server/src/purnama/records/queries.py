@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, func, select
+from sqlalchemy import Uuid, any_, bindparam, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.errors import NotFoundError
+from purnama.records.context import WriteContext
 from purnama.records.models import Record, RecordAlias
 from purnama.records.schemas import RecordType
 
@@ -23,15 +24,34 @@ RESOLVED_ID = func.coalesce(
 SELECT_RECORD_BY_ID_OR_ALIAS = SELECT_RECORDS.where(
     Record.facility_id == bindparam("facility_id"), Record.id == RESOLVED_ID
 )
-SELECT_IS_ID_ALLOCATED = select(
-    exists().where(Record.id == bindparam("record_id")) | SELECT_ALIAS_TARGET.exists()
+SELECT_ALLOCATED_IDS = union_all(
+    select(Record.id).where(Record.id == any_(bindparam("record_ids"))),
+    select(RecordAlias.id).where(
+        RecordAlias.facility_id == bindparam("facility_id"),
+        RecordAlias.id == any_(bindparam("record_ids")),
+    ),
+)
+SELECT_RECORDS_OF_TYPE = SELECT_RECORDS.where(
+    Record.record_type == bindparam("record_type")
+).order_by(Record.created_at, Record.id)
+SELECT_PATIENT_RECORDS = SELECT_RECORDS_OF_TYPE.where(Record.patient_id == bindparam("parent_id"))
+SELECT_PREGNANCY_RECORDS = SELECT_RECORDS_OF_TYPE.where(
+    Record.pregnancy_id == bindparam("parent_id")
 )
 
 
-async def is_id_allocated(db: AsyncSession, facility_id: UUID, record_id: UUID) -> bool:
-    """Return whether `record_id` is an alias in the facility or a record in any facility."""
-    parameters = {"facility_id": facility_id, "record_id": record_id}
-    return bool(await db.scalar(SELECT_IS_ID_ALLOCATED, parameters))
+async def find_unallocated_ids(context: WriteContext, record_ids: set[UUID]) -> set[UUID]:
+    """Return those that are neither an alias in the facility nor a record in any facility."""
+    parameters = {"facility_id": context.facility_id, "record_ids": list(record_ids)}
+    return record_ids.difference(await context.db.scalars(SELECT_ALLOCATED_IDS, parameters))
+
+
+async def is_id_allocated(context: WriteContext, record_id: UUID) -> bool:
+    if record_id in context.cache.unallocated_ids:
+        # The caller may now allocate it, so the cached answer is used only once.
+        context.cache.unallocated_ids.remove(record_id)
+        return False
+    return not await find_unallocated_ids(context, {record_id})
 
 
 async def find_record(
@@ -41,6 +61,19 @@ async def find_record(
     parameters = {"facility_id": facility_id, "record_id": record_id}
     record = await db.scalar(SELECT_RECORD_BY_ID_OR_ALIAS, parameters)
     return record if record and record.record_type == record_type else None
+
+
+async def find_cached_record(
+    context: WriteContext, record_type: RecordType, record_id: UUID
+) -> Record | None:
+    """Like `find_record`, but read each record once per write transaction."""
+    record = context.cache.records_by_id.get(record_id) or await find_record(
+        context.db, context.facility_id, record_type, record_id
+    )
+    if record is None or record.record_type != record_type:
+        return None
+    context.cache.records_by_id[record_id] = record
+    return record
 
 
 async def get_record(
@@ -57,6 +90,5 @@ async def list_related_records(
     db: AsyncSession, parent: Record, record_type: RecordType
 ) -> Sequence[Record]:
     """Return the records of `parent`, a patient or a pregnancy, oldest first."""
-    parent_column = Record.patient_id if parent.record_type == "patient" else Record.pregnancy_id
-    query = SELECT_RECORDS.where(parent_column == parent.id, Record.record_type == record_type)
-    return (await db.scalars(query.order_by(Record.created_at, Record.id))).all()
+    query = SELECT_PATIENT_RECORDS if parent.record_type == "patient" else SELECT_PREGNANCY_RECORDS
+    return (await db.scalars(query, {"parent_id": parent.id, "record_type": record_type})).all()

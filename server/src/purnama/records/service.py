@@ -21,7 +21,7 @@ from purnama.records.definitions import (
 )
 from purnama.records.errors import EditConflictError, RuleViolationError, UnknownReferenceError
 from purnama.records.models import Record, RecordAlias
-from purnama.records.queries import find_record, get_record, is_id_allocated
+from purnama.records.queries import find_cached_record, get_record, is_id_allocated
 from purnama.records.schemas import FieldChange, RecordType, RecordUpdate
 from purnama.records.storage import insert_record, replace_content
 from purnama.records.validation import Candidate
@@ -35,7 +35,7 @@ async def create_record(
 ) -> Record:
     content = parse_payload(select_schema(record_type, payload), payload)
     values = dump_content(content)
-    if await is_id_allocated(context.db, context.facility_id, record_id):
+    if await is_id_allocated(context, record_id):
         return await fill_existing_record(context, record_type, record_id, values)
 
     definition = DEFINITIONS[record_type]
@@ -80,13 +80,13 @@ async def merge_record(
 ) -> Record:
     """Make `record_id`, whose create was refused as a duplicate, an alias of `target_id`."""
     db, facility_id = context.db, context.facility_id
-    target = await find_record(db, facility_id, record_type, target_id)
+    target = await find_cached_record(context, record_type, target_id)
     if target is None:
         raise UnknownReferenceError("targetId", record_type)
-    if not await is_id_allocated(db, facility_id, record_id):
+    if not await is_id_allocated(context, record_id):
         db.add(RecordAlias(facility_id=facility_id, id=record_id, target_id=target.id))
         record_audit_event(db, f"{record_type}.merge", context.author, target.id)
-    elif await find_record(db, facility_id, record_type, record_id) is not target:
+    elif await find_cached_record(context, record_type, record_id) is not target:
         raise RuleViolationError("recordId", "immutable", "already identifies another record")
     return target
 
@@ -130,7 +130,7 @@ async def find_referenced_record(context: WriteContext, field: str, value: objec
     if record_id is None:
         return None
     record_type = REFERENCED_TYPE_BY_FIELD[field]
-    return await find_record(context.db, context.facility_id, record_type, record_id)
+    return await find_cached_record(context, record_type, record_id)
 
 
 async def resolve_alias(context: WriteContext, field: str, value: object) -> object:

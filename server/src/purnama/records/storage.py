@@ -18,11 +18,28 @@ ALLOCATE_REVISIONS = text(
 )
 
 
+async def reserve_revisions(context: WriteContext, count: int) -> None:
+    """Advance the counter, in at most one statement, until `count` revisions are reserved."""
+    revisions = context.cache.reserved_revisions
+    missing_count = count - len(revisions)
+    if missing_count > 0:
+        parameters = {"id": context.facility_id, "count": missing_count}
+        last_revision = await context.db.scalar(ALLOCATE_REVISIONS, parameters)
+        revisions.extend(range(last_revision - missing_count + 1, last_revision + 1))
+
+
+async def release_reserved_revisions(context: WriteContext) -> None:
+    """Return the unused revisions, so that a refused or replayed batch leaves the counter as is."""
+    if revisions := context.cache.reserved_revisions:
+        parameters = {"id": context.facility_id, "count": -len(revisions)}
+        await context.db.execute(ALLOCATE_REVISIONS, parameters)
+        revisions.clear()
+
+
 async def assign_revisions(context: WriteContext, records: list[Record], action: str) -> None:
-    parameters = {"id": context.facility_id, "count": len(records)}
-    last_revision = await context.db.scalar(ALLOCATE_REVISIONS, parameters)
-    for revision, record in enumerate(records, start=last_revision - len(records) + 1):
-        record.revision = revision
+    await reserve_revisions(context, len(records))
+    for record in records:
+        record.revision = context.cache.reserved_revisions.popleft()
         record.updated_by = context.author.id
         record.updated_at = context.saved_at
         record_audit_event(context.db, f"{record.record_type}.{action}", context.author, record.id)
@@ -50,6 +67,7 @@ async def insert_record(
     await assign_revisions(context, [record], "create")
     context.db.add(record)
     await context.db.flush()
+    context.cache.records_by_id[record_id] = record
     return record
 
 

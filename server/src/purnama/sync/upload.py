@@ -12,9 +12,11 @@ from purnama.records.content import parse_payload, parse_uuid
 from purnama.records.context import WriteContext
 from purnama.records.errors import DuplicateRecordError, EditConflictError, UnknownReferenceError
 from purnama.records.models import Record
+from purnama.records.queries import find_unallocated_ids
 from purnama.records.schemas import RecordMerge, RecordUpdate
 from purnama.records.serialization import serialize_record
 from purnama.records.service import create_record, merge_record, update_record
+from purnama.records.storage import release_reserved_revisions, reserve_revisions
 from purnama.sync.blocking import BlockedRecords
 from purnama.sync.models import AppliedOperation
 from purnama.sync.schemas import Operation
@@ -40,13 +42,17 @@ async def apply_operations(
     )
     previously_applied = {row.id: row.record_id for row in await context.db.scalars(query)}
     batch = Batch(context, dict(previously_applied))
+    await prepare_cache(context, documents)
     results = []
     for document in documents:
         result = await process_operation(batch, document)
         record_id = parse_uuid(document.get("recordId"))
         if record_id and result["status"] != "applied":
+            # The rollback of a savepoint expires or expunges the records that it had changed.
+            context.cache.records_by_id.clear()
             await batch.blocked_records.add_record(context, record_id)
         results.append({"id": parse_uuid(document.get("id")), **result})
+    await release_reserved_revisions(context)
     # The savepoints commit with this transaction, so the ids are stored atomically with the writes.
     context.db.add_all(
         AppliedOperation(facility_id=context.facility_id, id=operation_id, record_id=record_id)
@@ -54,6 +60,14 @@ async def apply_operations(
         if operation_id not in previously_applied
     )
     return results
+
+
+async def prepare_cache(context: WriteContext, documents: list[dict[str, Any]]) -> None:
+    record_ids = (parse_uuid(document.get("recordId")) for document in documents)
+    context.cache.unallocated_ids = await find_unallocated_ids(
+        context, set(filter(None, record_ids))
+    )
+    await reserve_revisions(context, len(documents))
 
 
 async def process_operation(batch: Batch, document: dict[str, Any]) -> OperationResult:

@@ -1,6 +1,6 @@
 from purnama.records.context import WriteContext
 from purnama.records.errors import RuleViolationError
-from purnama.records.queries import find_record
+from purnama.records.queries import find_cached_record
 from purnama.records.validation import Candidate
 from purnama.visits.schemas import VisitContent
 from purnama.visits.status import is_cancelled_by_server
@@ -27,5 +27,5 @@ async def has_session(context: WriteContext, candidate: Candidate[VisitContent])
     session_id = candidate.content.session_id
     if session_id is None:
         return False
-    session = await find_record(context.db, context.facility_id, "session", session_id)
+    session = await find_cached_record(context, "session", session_id)
     return session is not None and session.pregnancy_id == candidate.get_parent().id
