@@ -6,7 +6,7 @@ import { Screen } from './Screen';
 import { EmptyState, ErrorState, LoadingState } from './States';
 
 /** Explains why `query` has no data. `feature` holds the texts for a resource without access. */
-export function NoDataState({ query, feature = 'ctg' }) {
+export function NoDataState({ query, feature = 'common' }) {
   const isOnline = useIsOnline();
   if (query.isLoading) return <LoadingState />;
   if (!isOnline) {
@@ -30,7 +30,7 @@ export function NoDataState({ query, feature = 'ctg' }) {
   );
 }
 
-export function NoDataScreen({ query, feature = 'ctg' }) {
+export function NoDataScreen({ query, feature }) {
   return (
     <Screen title={t(`${feature}.title`)}>
       <NoDataState query={query} feature={feature} />
@@ -49,7 +49,7 @@ export function StaleDataBanner({ query }) {
       actions={[{ label: t('common.retry'), onPress: query.refetch }]}
     />
   ) : (
-    <Banner tone="neutral" icon="cloud-off" message={t('common.storedData.offline')} />
+    <OfflineBanner message={t('common.storedData.offline')} />
   );
 }
 

@@ -1,4 +1,5 @@
 import { findLatest } from './calendarDates';
+import { findLatestConclusion } from './consultations';
 import { getGaDaysAt, TERM_GA_DAYS } from './gestation';
 import {
   findStageLimit,
@@ -85,8 +86,7 @@ function matchFhrNotHeard({ readings, end }) {
 
 function matchPathologicalCtg({ ctgConclusions, end }) {
   if (end) return [];
-  const conclusions = ctgConclusions.filter(({ isWithdrawn }) => !isWithdrawn);
-  const latest = findLatest(conclusions, 'recordedAt');
+  const latest = findLatestConclusion({ ctgConclusions });
   const isPathological = latest?.conclusion === 'pathological';
   return isPathological ? [createFact(null, latest.conclusion, latest.answeredAt)] : [];
 }

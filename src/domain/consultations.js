@@ -35,15 +35,22 @@ export function findLatestConclusion({ ctgConclusions }) {
   return findLatest(conclusions, 'recordedAt');
 }
 
-/** Applies a withdrawal that sync has delivered to a copy of `consultation` that predates it. */
-export function applySyncedWithdrawal(consultation, ctgConclusions) {
+/** Applies an answer or a withdrawal that sync has delivered to an older copy of `consultation`. */
+export function applySyncedConclusion(consultation, ctgConclusions) {
   const record = ctgConclusions.find(({ consultationId }) => consultationId === consultation.id);
-  if (!record?.isWithdrawn) return consultation;
-  return {
-    ...consultation,
-    status: 'withdrawn',
-    closedAt: record.updatedAt,
-    conclusion: null,
-    advice: null,
-  };
+  if (record?.isWithdrawn) {
+    const closedAt = record.updatedAt;
+    return { ...consultation, status: 'withdrawn', closedAt, conclusion: null, advice: null };
+  }
+  if (record && isAwaitingAnswer(consultation)) {
+    const { conclusion, advice, answeredAt } = record;
+    const obstetrician = { name: record.obstetricianName };
+    return { ...consultation, status: 'answered', conclusion, advice, answeredAt, obstetrician };
+  }
+  return consultation;
+}
+
+/** Returns the assessment's open referral, unless it predates the trace of `recordedAt`. */
+export function findReferralAfterTrace({ openReferral }, recordedAt) {
+  return openReferral && isEarlier(recordedAt, openReferral.referredAt) ? openReferral : null;
 }

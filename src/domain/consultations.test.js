@@ -1,7 +1,8 @@
 import { buildCtgConclusion, buildInstant, MIDWIFE_ID } from '../../dev/testing/recordBuilders';
 import {
-  applySyncedWithdrawal,
+  applySyncedConclusion,
   findLatestConclusion,
+  findReferralAfterTrace,
   getWaitingMinutes,
   hasOnlyUnreadMessages,
   isAnswerOverdue,
@@ -58,8 +59,25 @@ test('a stored thread loses its conclusion once the withdrawal has synced', () =
   const record = buildCtgConclusion({ isWithdrawn: true });
   const storedThread = { id: record.consultationId, status: 'answered', conclusion: 'reassuring' };
 
-  expect(applySyncedWithdrawal(storedThread, [record])).toMatchObject({
+  expect(applySyncedConclusion(storedThread, [record])).toMatchObject({
     status: 'withdrawn',
     conclusion: null,
   });
+});
+
+test.each([
+  ['open', 'answered'],
+  ['claimed', 'answered'],
+  ['closed', 'closed'],
+])('a stored thread that is %s shows as %s once its answer has synced', (status, expected) => {
+  const record = buildCtgConclusion();
+  const storedThread = { id: record.consultationId, status };
+
+  expect(applySyncedConclusion(storedThread, [record]).status).toBe(expected);
+});
+
+test('a referral from before the trace is not the referral for it', () => {
+  const openReferral = { referredAt: buildInstant('07:00') };
+
+  expect(findReferralAfterTrace({ openReferral }, buildInstant('08:00'))).toBeNull();
 });

@@ -56,7 +56,7 @@ export function useServerData(resource, queryOptions) {
 }
 
 /** An item that moved between two requests is in two pages. */
-function mergePages({ pages }) {
+export function mergePages({ pages }) {
   return Array.from(new Map(pages.flat().map((item) => [item.id, item])).values());
 }
 

@@ -19,6 +19,9 @@ export const useAppLockStore = create(() => ({ isEnabled: false, ...UNLOCKED_STA
 export const selectIsCovered = ({ isEnabled, isLocked, backgroundedAt }) =>
   isEnabled && (isLocked || backgroundedAt !== null);
 
+export const selectIsAppVisible = (state) =>
+  state.backgroundedAt === null && !selectIsCovered(state);
+
 let unsubscribeFromAppState = null;
 
 function handleAppStateChange(isForeground) {

@@ -1,4 +1,4 @@
-import { ApiError } from '../api';
+import { replaceErrorCode } from '../api';
 import { CTG_KEY, getConsultationResource } from '../api/resources';
 import { getPlatform } from '../services/platform';
 import { refreshConsultation } from './liveUpdates';
@@ -12,8 +12,7 @@ async function postAction(consultationId, action, data) {
   try {
     await updateResource(resource, { method: 'post', url: `${resource.url}/${action}`, data });
   } catch (error) {
-    if (error.code !== 'not_found') throw error;
-    throw new ApiError({ code: 'consultation_unavailable', status: error.status });
+    throw replaceErrorCode(error, { not_found: 'consultation_unavailable' });
   } finally {
     refreshConsultation(consultationId);
   }

@@ -1,4 +1,4 @@
-import { ApiError } from '../api';
+import { replaceErrorCode } from '../api';
 import { CTG_KEY, getCtgResource } from '../api/resources';
 import { refreshQueries } from './queryClient';
 import { updateResource } from './serverResources';
@@ -25,8 +25,7 @@ export async function linkCtg(ctgId, episode) {
   try {
     return await updateLink(ctgId, episode.pregnancy.id);
   } catch (error) {
-    const code = LINK_ERROR_CODES[error.errors?.[0]?.code ?? error.code];
-    throw code ? new ApiError({ code, status: error.status }) : error;
+    throw replaceErrorCode(error, LINK_ERROR_CODES);
   }
 }
 

@@ -44,7 +44,6 @@ export async function fetchResourcePage(resource, offset, signal) {
 /** Sends the axios request `config`, and merges its response into the displayed `resource`. */
 export async function updateResource({ queryKey }, config) {
   const response = await requestJson(getApiClient(), config);
-  // A sign-out has emptied the cache, so a late response cannot reach the next user.
   queryClient.setQueryData(queryKey, (data) => data && { ...data, ...response });
   return response;
 }

@@ -60,6 +60,7 @@ export const common = {
     missingTitle: 'No connection',
     missingMessage: 'This is not saved on this phone yet. It loads once you are connected.',
   },
+  unavailable: { title: 'Not available', message: 'You no longer have access to this.' },
   missingServer: {
     title: 'No server address',
     message:

@@ -20,6 +20,7 @@ export const consultations = {
   conclusion: 'Conclusion',
   conclusionTitle: 'Latest CTG',
   createReferral: 'Write referral letter',
+  openReferral: 'Open referral letter',
   referralReason: 'CTG of %{time}: %{conclusion}.',
   empty: {
     title: 'No consultations yet',
@@ -39,7 +40,8 @@ export const consultations = {
     title: 'Request consultation',
     question: 'Question for the obstetrician',
     placeholder: 'What did you find, and what do you want to know?',
-    callbackPhone: 'Number for the obstetrician to call (optional)',
+    callbackPhone: 'Your phone number',
+    callbackPhoneHint: 'Optional. The obstetrician can call you on it.',
     summaryNote:
       'The trace, her name and a clinical summary are attached. Her NIK, phone number and address are not.',
     send: 'Send request',
@@ -128,6 +130,7 @@ export const consultations = {
     midwife: 'Midwife',
   },
   errors: {
+    id_conflict: 'This could not be sent. Change the text a little and send it again.',
     consultation_open: 'This consultation is back in the queue. Claim it first.',
     consultation_claimed: 'Another obstetrician has already claimed this consultation.',
     consultation_answered: 'This consultation has already been answered.',

@@ -46,7 +46,7 @@ export const ctg = {
   },
   warnings: {
     short_trace: { title: 'Short trace', message: 'It is under 10 minutes long.' },
-    signal_loss: { title: 'Poor signal', message: 'Over 20% of the FHR is missing.' },
+    signal_loss: { title: 'Poor FHR signal', message: 'Over 20% of the FHR is missing.' },
     no_fhr: { title: 'No FHR recorded', message: 'Check the heartbeat with a Doppler now.' },
     canSend: 'It can still be sent.',
   },

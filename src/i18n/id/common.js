@@ -55,11 +55,12 @@ export const common = {
     message: 'Catatan ini belum ada di HP ini. Mungkin masih diunduh.',
   },
   storedData: {
-    offline: 'Tidak ada koneksi. Ini data terakhir yang tersimpan di HP.',
+    offline: 'Tidak ada sinyal. Ini data terakhir yang tersimpan di HP.',
     failed: 'Gagal memperbarui. Ini data terakhir yang tersimpan di HP.',
-    missingTitle: 'Tidak ada koneksi',
-    missingMessage: 'Data ini belum tersimpan di HP dan akan dimuat setelah ada koneksi.',
+    missingTitle: 'Tidak ada sinyal',
+    missingMessage: 'Data ini belum tersimpan di HP dan akan dimuat setelah ada sinyal.',
   },
+  unavailable: { title: 'Tidak tersedia', message: 'Anda tidak lagi punya akses ke data ini.' },
   missingServer: {
     title: 'Alamat server belum diatur',
     message:

@@ -15,11 +15,12 @@ export const consultations = {
   unreadCount: '%{count} baru',
   waiting: 'Menunggu %{duration}',
   justSent: 'Baru dikirim',
-  noObstetrician: 'Belum diambil dokter',
+  noObstetrician: 'Belum ada dokter',
   answeredAt: 'Menjawab %{time}',
   conclusion: 'Kesimpulan',
   conclusionTitle: 'CTG terakhir',
   createReferral: 'Buat surat rujukan',
+  openReferral: 'Lihat surat rujukan',
   referralReason: 'CTG %{time}: %{conclusion}.',
   empty: {
     title: 'Belum ada konsultasi',
@@ -34,12 +35,13 @@ export const consultations = {
     title: 'Belum dijawab setelah %{minutes} menit.',
     message: 'Jangan tunda rujukan karena menunggu jawaban.',
   },
-  offline: 'Perlu koneksi untuk mengirim. Tulisan Anda tetap tersimpan.',
+  offline: 'Perlu internet untuk mengirim. Tulisan Anda tetap tersimpan.',
   request: {
     title: 'Minta konsultasi',
     question: 'Pertanyaan untuk dokter SpOG',
     placeholder: 'Apa temuan Anda, dan apa yang ingin ditanyakan?',
-    callbackPhone: 'Nomor yang bisa dihubungi dokter (opsional)',
+    callbackPhone: 'Nomor HP Anda',
+    callbackPhoneHint: 'Agar dokter bisa menelepon. Boleh dikosongkan.',
     summaryNote:
       'Rekaman, nama, dan ringkasan klinis ibu ikut dikirim. NIK, nomor HP, dan alamatnya tidak.',
     send: 'Kirim permintaan',
@@ -102,7 +104,7 @@ export const consultations = {
     message: 'Bidan tetap bisa membaca jawaban Anda, tetapi pesan tidak bisa dikirim lagi.',
     confirm: 'Tutup',
     done: 'Konsultasi ditutup',
-    offline: 'Perlu koneksi untuk menutup konsultasi.',
+    offline: 'Perlu internet untuk menutup konsultasi.',
   },
   answer: {
     title: 'Tulis kesimpulan',
@@ -128,6 +130,7 @@ export const consultations = {
     midwife: 'Bidan',
   },
   errors: {
+    id_conflict: 'Tidak bisa dikirim. Ubah sedikit tulisannya, lalu kirim lagi.',
     consultation_open: 'Konsultasi ini kembali ke antrean. Ambil dahulu.',
     consultation_claimed: 'Konsultasi ini sudah diambil dokter lain.',
     consultation_answered: 'Konsultasi ini sudah dijawab.',

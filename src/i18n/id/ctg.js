@@ -4,7 +4,7 @@ export const ctg = {
   listSubtitle: 'Dari alat tele-CTG',
   allTraces: 'Semua rekaman CTG',
   unlinkedCount: '%{count} belum ditautkan ke pasien',
-  noPatient: 'Belum ada pasien',
+  noPatient: 'Pasien belum dipilih',
   device: 'Alat',
   status: { unlinked: 'Belum ditautkan', linked: 'Ditautkan', sent: 'Terkirim' },
   duration: {
@@ -46,7 +46,7 @@ export const ctg = {
   },
   warnings: {
     short_trace: { title: 'Rekaman pendek', message: 'Lamanya kurang dari 10 menit.' },
-    signal_loss: { title: 'Sinyal buruk', message: 'Lebih dari 20% DJJ tidak terekam.' },
+    signal_loss: { title: 'Sinyal DJJ buruk', message: 'Lebih dari 20% DJJ tidak terekam.' },
     no_fhr: { title: 'DJJ tidak terekam', message: 'Segera periksa DJJ dengan Doppler.' },
     canSend: 'Rekaman tetap bisa dikirim.',
   },
@@ -65,7 +65,7 @@ export const ctg = {
     confirm: 'Ya, tautkan',
     linking: 'Menautkan rekaman…',
     saved: 'Rekaman ditautkan',
-    offline: 'Perlu koneksi untuk menautkan rekaman.',
+    offline: 'Perlu internet untuk menautkan rekaman.',
   },
   errors: {
     pregnancy_not_synced:

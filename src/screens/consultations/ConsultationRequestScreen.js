@@ -1,5 +1,4 @@
 import { zConsultationRequest } from '../../api/generated/schemas';
-import { getCtgResource } from '../../api/resources';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
@@ -11,7 +10,6 @@ import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { zPhoneNumber } from '../../hooks/formValidation';
 import { useEpisode } from '../../hooks/useEpisodes';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { getPlatform } from '../../services/platform';
 import { useAuthStore } from '../../store/authStore';
@@ -22,6 +20,7 @@ import { appendMessageText } from '../../store/messageDrafts';
 import { syncNow } from '../../store/syncStore';
 import { formatRecording } from '../ctg/ctgText';
 import { CtgWarningBanners } from '../ctg/CtgWarnings';
+import { useCachedCtg } from '../ctg/useCachedCtg';
 import { SendFooter } from './SendFooter';
 
 const REQUEST_SCHEMA = zConsultationRequest.extend({ callbackPhone: zPhoneNumber.nullish() });
@@ -29,7 +28,7 @@ const REQUEST_SCHEMA = zConsultationRequest.extend({ callbackPhone: zPhoneNumber
 export function ConsultationRequestScreen({ route, navigation }) {
   const { ctgId, pregnancyId } = route.params;
   const episode = useEpisode(pregnancyId);
-  const ctg = useServerData(getCtgResource(ctgId), { refetchOnMount: false }).data;
+  const ctg = useCachedCtg(ctgId).data;
   const accountPhone = useAuthStore((state) => state.account?.user.phone ?? null);
   const draftKey = `consultationRequest/${ctgId}`;
   const form = useRecordForm({
@@ -99,6 +98,7 @@ export function ConsultationRequestScreen({ route, navigation }) {
           kind="phone"
           name="callbackPhone"
           label={t('consultations.request.callbackPhone')}
+          hint={t('consultations.request.callbackPhoneHint')}
         />
         <AppText variant="secondary">{t('consultations.request.summaryNote')}</AppText>
       </Card>

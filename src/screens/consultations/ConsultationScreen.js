@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { NoDataScreen, StaleDataBanner } from '../../components/ServerStates';
-import { applySyncedWithdrawal } from '../../domain/consultations';
+import { applySyncedConclusion } from '../../domain/consultations';
 import { useEpisode } from '../../hooks/useEpisodes';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServerData } from '../../hooks/useServerData';
@@ -64,7 +64,7 @@ function ThreadMenu({ consultation }) {
 function Thread({ query }) {
   const navigation = useNavigation();
   const episode = useEpisode(query.data.pregnancyId);
-  const consultation = applySyncedWithdrawal(query.data, episode?.ctgConclusions ?? []);
+  const consultation = applySyncedConclusion(query.data, episode?.ctgConclusions ?? []);
   const scrollRef = useThreadScroll(consultation);
   return (
     <Screen

@@ -1,18 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
+import { ScrollView } from 'react-native';
 
+import { buildCreate, buildRegistration } from '../../../dev/testing/recordChanges';
 import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
 import { signInOffline } from '../../../dev/testing/testSignIn';
-import { getConsultationResource, getCtgResource } from '../../api/resources';
+import { CTG_KEY, getConsultationResource, getCtgResource } from '../../api/resources';
+import { restoreAppLock, useAppLockStore } from '../../store/appLockStore';
+import { getApiClient } from '../../store/authStore';
 import { saveMessageText } from '../../store/messageDrafts';
-import { queryClient } from '../../store/queryClient';
-import { ConsultationScreen } from './ConsultationScreen';
-import { CONSULTATION_ROUTES } from './routes';
+import { queryClient, refreshQueries } from '../../store/queryClient';
+import { saveChanges } from '../../store/recordsStore';
+import { useSyncStore } from '../../store/syncStore';
+import { CONSULTATION_ROUTES, OBSTETRICIAN_ROUTES } from './routes';
 
 const TRACE_WITHOUT_FHR = {
   id: 'ctg-1',
   status: 'sent',
-  startedAt: '2027-01-09T03:00:00Z',
+  startedAt: subMinutes(new Date(), 60).toISOString(),
   durationSec: 600,
   fhr: Array(600).fill(null),
   toco: Array(600).fill(10),
@@ -37,21 +42,27 @@ const CONSULTATION = {
   unreadCount: 0,
 };
 
-function renderThread({ status = 'open', waitingMinutes = 0 } = {}) {
+function renderThread({ waitingMinutes = 0, routes = CONSULTATION_ROUTES, ...overrides } = {}) {
   const createdAt = subMinutes(new Date(), waitingMinutes).toISOString();
   const { id, ctgId } = CONSULTATION;
   queryClient.setQueryData(getConsultationResource(id).queryKey, {
     ...CONSULTATION,
-    status,
     createdAt,
-    answeredAt: createdAt,
+    ...overrides,
   });
   queryClient.setQueryData(getCtgResource(ctgId).queryKey, TRACE_WITHOUT_FHR);
-  return renderScreen(ConsultationScreen, {
-    params: { consultationId: id },
-    routes: CONSULTATION_ROUTES,
-  });
+  return renderScreen(routes.Consultation, { params: { consultationId: id }, routes });
 }
+
+/** Goes online. Returns the mock of the API, whose requests stay pending unless a test answers. */
+function mockApi() {
+  useSyncStore.setState({ isOnline: true });
+  return jest.spyOn(getApiClient(), 'request').mockReturnValue(new Promise(() => {}));
+}
+
+const pressTab = (name) => act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+
+const advanceFrame = () => act(async () => jest.advanceTimersByTime(16));
 
 beforeEach(() => signInOffline());
 
@@ -64,7 +75,7 @@ test('after 15 unanswered minutes the thread says not to delay a referral', asyn
 test('an unsent message stays readable after the thread is closed', async () => {
   saveMessageText(CONSULTATION.id, 'DJJ sekarang 100.');
 
-  await renderThread({ status: 'closed' });
+  await renderThread({ status: 'closed', answeredAt: new Date().toISOString() });
 
   expect(screen.getByDisplayValue('DJJ sekarang 100.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
@@ -77,4 +88,68 @@ test("the thread's trace opens with a warning and no estimates when it has no FH
 
   expect(screen.getByText(/Check the heartbeat with a Doppler/)).toBeOnTheScreen();
   expect(screen.getAllByText('–')).toHaveLength(3);
+});
+
+test('after a referral the thread opens its letter instead of a second form', async () => {
+  const [patient, pregnancy] = buildRegistration();
+  const pregnancyId = pregnancy.id;
+  const referredAt = subMinutes(new Date(), 1).toISOString();
+  await saveChanges([patient, pregnancy, buildCreate('referral', { pregnancyId, referredAt })]);
+
+  await renderThread({ pregnancyId, waitingMinutes: 15 });
+
+  expect(screen.getByRole('button', { name: 'Open referral letter' })).toBeOnTheScreen();
+});
+
+describe.each([
+  ['in the background', { backgroundedAt: 0 }],
+  ['below the app lock', { isEnabled: true, isLocked: true }],
+])('an unread thread %s', (_, appLockState) => {
+  const readRequest = expect.objectContaining({ url: `/consultations/${CONSULTATION.id}/read` });
+  let request;
+
+  beforeEach(async () => {
+    request = mockApi();
+    useAppLockStore.setState(appLockState);
+    await renderThread({ unreadCount: 1 });
+  });
+  afterEach(() => act(restoreAppLock));
+
+  test('stays unread', () => {
+    expect(request).not.toHaveBeenCalledWith(readRequest);
+  });
+
+  test('is marked as read once the app is visible', async () => {
+    await act(async () => useAppLockStore.setState({ backgroundedAt: null, isLocked: false }));
+
+    expect(request).toHaveBeenCalledWith(readRequest);
+  });
+});
+
+describe('for the obstetrician', () => {
+  const routes = OBSTETRICIAN_ROUTES;
+
+  test('a loaded trace is fetched again after its link has changed', async () => {
+    const request = mockApi();
+    await renderThread({ routes });
+    await pressTab('Messages');
+    await act(() => refreshQueries(CTG_KEY));
+
+    await pressTab('Trace');
+
+    expect(request).toHaveBeenCalledWith(expect.objectContaining({ url: '/ctg/ctg-1' }));
+  });
+
+  test('opening the messages scrolls to an unread one', async () => {
+    const sentAt = new Date().toISOString();
+    const messages = [{ id: 'message-1', sender: CONSULTATION.midwife, text: 'DJJ 90', sentAt }];
+    await renderThread({ routes, messages, unreadCount: 1 });
+    await advanceFrame();
+    ScrollView.prototype.scrollToEnd.mockClear();
+
+    await pressTab('Messages (1)');
+    await advanceFrame();
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
+  });
 });

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/Layout';
-import { useOpenConsultations } from '../../hooks/useOpenConsultationCount';
+import { useOpenConsultations } from '../../hooks/useOpenConsultations';
 import { t } from '../../i18n';
 import { CtgListLink } from '../ctg/CtgListLink';
 import { ConsultationRow } from './ConsultationRow';

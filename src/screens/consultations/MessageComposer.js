@@ -27,7 +27,7 @@ function ComposerBanner({ isThreadOpen, error }) {
   const isOnline = useIsOnline();
   if (!isThreadOpen) return <Banner tone="amber" message={t('consultations.messages.unsent')} />;
   if (!isOnline) return <OfflineBanner message={t('consultations.offline')} />;
-  return error ? <Banner tone="red" message={formatError(error)} /> : null;
+  return error ? <Banner tone="red" message={formatError(error.errors?.[0] ?? error)} /> : null;
 }
 
 /** The footer of a thread. Its text is a draft until the thread shows the message. */

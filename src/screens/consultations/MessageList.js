@@ -8,6 +8,7 @@ import { Column } from '../../components/Layout';
 import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useServerData';
 import { formatTime } from '../../i18n/format';
+import { selectIsAppVisible, useAppLockStore } from '../../store/appLockStore';
 import { useAuthStore } from '../../store/authStore';
 import { useClockStore } from '../../store/clockStore';
 import { markConsultationRead } from '../../store/consultationActions';
@@ -38,7 +39,9 @@ export function MessageList({ consultation }) {
   const { id, sequenceNumber, unreadCount } = consultation;
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const shouldMarkRead = isFocused && isOnline && unreadCount > 0;
+  // The socket still delivers an answer in the background and below the app lock.
+  const isAppVisible = useAppLockStore(selectIsAppVisible);
+  const shouldMarkRead = isFocused && isAppVisible && isOnline && unreadCount > 0;
 
   useEffect(() => {
     // After a failure the thread stays unread until it is opened again.

@@ -13,8 +13,9 @@ import {
 } from '../../domain/consultations';
 import { useWaitingMinutes } from '../../hooks/useWaitingMinutes';
 import { t } from '../../i18n';
-import { ConclusionPanel, formatReferralReason, ReferralButton } from '../ctg/Conclusion';
+import { ConclusionPanel } from '../ctg/Conclusion';
 import { formatInstant } from '../ctg/ctgText';
+import { ReferralButton } from '../ctg/ReferralButton';
 import { formatWaitingTime } from './consultationText';
 import { StatusChip } from './StatusChip';
 
@@ -36,16 +37,11 @@ export function WithdrawnBanner() {
 }
 
 function Answer({ consultation: { pregnancyId, conclusion, advice, ctg, obstetrician } }) {
-  const reason = formatReferralReason({
-    recordedAt: ctg.startedAt,
-    obstetricianName: obstetrician.name,
-    conclusion,
-    advice,
-  });
+  const answer = { conclusion, advice, obstetricianName: obstetrician.name };
   return (
     <>
       <ConclusionPanel conclusion={conclusion} advice={advice} />
-      <ReferralButton pregnancyId={pregnancyId} reason={reason} />
+      <ReferralButton pregnancyId={pregnancyId} recordedAt={ctg.startedAt} answer={answer} />
     </>
   );
 }
@@ -79,7 +75,10 @@ export function StatusCard({ consultation }) {
             title={t('consultations.overdue.title', { minutes: OVERDUE_AFTER_MINUTES })}
             message={t('consultations.overdue.message')}
           />
-          <ReferralButton pregnancyId={consultation.pregnancyId} />
+          <ReferralButton
+            pregnancyId={consultation.pregnancyId}
+            recordedAt={consultation.ctg.startedAt}
+          />
         </>
       )}
       {consultation.conclusion && <Answer consultation={consultation} />}

@@ -5,9 +5,9 @@ import { hasOnlyUnreadMessages } from '../../domain/consultations';
 
 /**
  * Returns the ref of a thread's scroll view. It scrolls to the top for the answer, and to the end
- * for a new message and for the keyboard.
+ * for the keyboard and for a new message, once `isThreadShown`.
  */
-export function useThreadScroll(consultation) {
+export function useThreadScroll(consultation, isThreadShown = true) {
   const scrollRef = useRef(null);
   const messageCount = consultation.messages.length;
   const shownCountRef = useRef(hasOnlyUnreadMessages(consultation) ? 0 : messageCount);
@@ -17,11 +17,11 @@ export function useThreadScroll(consultation) {
   }, [consultation.conclusion]);
 
   useEffect(() => {
-    if (messageCount === shownCountRef.current) return;
+    if (!isThreadShown || messageCount === shownCountRef.current) return;
     shownCountRef.current = messageCount;
     // The new bubble is laid out by the next frame.
     requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-  }, [messageCount]);
+  }, [isThreadShown, messageCount]);
 
   useEffect(() => {
     const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>

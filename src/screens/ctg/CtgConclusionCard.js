@@ -5,8 +5,9 @@ import { ListRow } from '../../components/ListRow';
 import { findLatestConclusion } from '../../domain/consultations';
 import { t } from '../../i18n';
 import { joinParts } from '../../i18n/format';
-import { ConclusionPanel, formatReferralReason, ReferralButton } from './Conclusion';
+import { ConclusionPanel } from './Conclusion';
 import { formatInstant } from './ctgText';
+import { ReferralButton } from './ReferralButton';
 
 /** The latest conclusion on the patient's record, which is synced and so readable offline. */
 export function CtgConclusionCard({ episode }) {
@@ -25,7 +26,13 @@ export function CtgConclusionCard({ episode }) {
         onPress={() => navigation.navigate('Consultation', { consultationId })}
       />
       <ConclusionPanel conclusion={conclusion} advice={advice} />
-      <ReferralButton pregnancyId={episode.pregnancy.id} reason={formatReferralReason(record)} />
+      {conclusion !== 'reassuring' && (
+        <ReferralButton
+          pregnancyId={episode.pregnancy.id}
+          recordedAt={record.recordedAt}
+          answer={record}
+        />
+      )}
     </Card>
   );
 }

@@ -36,7 +36,7 @@ function ConsultationButton({ ctg: { id: ctgId, pregnancyId, consultationId } })
 export function CtgDetailScreen({ route }) {
   const query = useServerData(getCtgResource(route.params.ctgId));
   const ctg = query.data;
-  if (!ctg) return <NoDataScreen query={query} />;
+  if (!ctg) return <NoDataScreen feature="ctg" query={query} />;
 
   return (
     <Screen

@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { getCtgResource } from '../../api/resources';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { NoDataScreen } from '../../components/ServerStates';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
-import { useServerData } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { TraceCaption, TraceLegend } from './chart/TraceCard';
 import { TraceChart } from './chart/TraceChart';
 import { formatRecording } from './ctgText';
+import { useCachedCtg } from './useCachedCtg';
 
 const SIDE_PANEL_WIDTH = 128;
 
@@ -32,11 +31,11 @@ function FittedChart({ trace }) {
 
 /** The trace alone, at the size of the screen. In landscape its header moves to the side. */
 export function CtgFullScreen({ route, navigation }) {
-  const query = useServerData(getCtgResource(route.params.ctgId), { refetchOnMount: false });
+  const query = useCachedCtg(route.params.ctgId);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const ctg = query.data;
-  if (!ctg) return <NoDataScreen query={query} />;
+  if (!ctg) return <NoDataScreen feature="ctg" query={query} />;
 
   return (
     <SafeAreaView style={[styles.screen, isLandscape && styles.landscapeScreen]}>

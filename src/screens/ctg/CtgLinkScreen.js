@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { getCtgResource } from '../../api/resources';
 import { Banner } from '../../components/Banner';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { NoDataScreen, OfflineBanner } from '../../components/ServerStates';
 import { SPACING } from '../../constants/theme';
 import { useServerAction } from '../../hooks/useServerAction';
-import { useIsOnline, useServerData } from '../../hooks/useServerData';
+import { useIsOnline } from '../../hooks/useServerData';
 import { t } from '../../i18n';
 import { formatFieldValue, formatGpa } from '../../i18n/clinicalText';
 import { formatError, formatGestationalAge, joinParts } from '../../i18n/format';
@@ -17,6 +16,7 @@ import { linkCtg } from '../../store/ctgActions';
 import { requestConfirmation, showSnackbar } from '../../store/feedbackStore';
 import { PatientPicker } from '../patients/PatientPicker';
 import { formatInstant, formatRecording } from './ctgText';
+import { useCachedCtg } from './useCachedCtg';
 
 /** Shows what tells two patients of the same name apart. */
 function confirmPatient(ctg, episode) {
@@ -52,10 +52,10 @@ function LinkBanner({ linking, isForRequest, onOpenSync }) {
 /** With `isForRequest`, it continues to the consultation request. */
 export function CtgLinkScreen({ route, navigation }) {
   const { ctgId, isForRequest } = route.params;
-  const query = useServerData(getCtgResource(ctgId), { refetchOnMount: false });
+  const query = useCachedCtg(ctgId);
   const linking = useServerAction(saveLink, { hasSnackbar: false });
   const ctg = query.data;
-  if (!ctg) return <NoDataScreen query={query} />;
+  if (!ctg) return <NoDataScreen feature="ctg" query={query} />;
 
   async function saveLink(episode) {
     const { pregnancyId } = await linkCtg(ctgId, episode);

@@ -1,14 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { PATIENT_DIRECTORY_KEY } from '../../api/accountsApi';
+import { mergePages } from '../../hooks/useServerData';
 import { getAccountsApi } from '../../store/accountActions';
 import { queryClient } from '../../store/queryClient';
 
-/** A patient who is added between two requests shifts another into a second page. */
-function listUniquePatients({ pages }) {
-  const entries = pages.flatMap((page) => page.patients.map((patient) => [patient.id, patient]));
-  return Array.from(new Map(entries).values());
-}
+const listPatients = ({ pages }) => mergePages({ pages: pages.map((page) => page.patients) });
 
 /** Returns the server's patients for `{ query, archived }`, in the form of `useServerList`. */
 export function usePatientDirectory(search) {
@@ -19,7 +16,7 @@ export function usePatientDirectory(search) {
         getAccountsApi().searchPatients({ ...search, offset: pageParam }, signal),
       initialPageParam: 0,
       getNextPageParam: (page) => page.nextOffset,
-      select: listUniquePatients,
+      select: listPatients,
       placeholderData: keepPreviousData,
       // A paused offline request would keep showing the previous search's patients.
       networkMode: 'always',

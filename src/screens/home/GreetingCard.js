@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { StatGrid } from '../../components/StatGrid';
 import { getDayPeriod, getShortName } from '../../domain/greeting';
-import { useOpenConsultationCount } from '../../hooks/useOpenConsultationCount';
+import { useOpenConsultations } from '../../hooks/useOpenConsultations';
 import { t } from '../../i18n';
 import { formatDatePattern } from '../../i18n/format';
 import { useAuthStore } from '../../store/authStore';
@@ -15,7 +15,7 @@ import { SyncIndicator } from '../sync/SyncIndicator';
 
 function Counts({ summary }) {
   const { navigate } = useNavigation();
-  const consultationCount = useOpenConsultationCount();
+  const consultationCount = useOpenConsultations().length;
   const hasDownloaded = useSyncStore((state) => state.hasDownloaded);
   const missedCount = summary.missed.length;
   const highRiskCount = summary.groups.highRisk.count;

@@ -50,8 +50,8 @@ function Review({ query }) {
   const consultation = query.data;
   const { id, status } = consultation;
   const [segment, setSegment] = useState('trace');
-  const threadScrollRef = useThreadScroll(consultation);
   const isThreadShown = segment === 'messages';
+  const threadScrollRef = useThreadScroll(consultation, isThreadShown);
   const Segment = SEGMENTS[segment];
   const ActionButton = ACTION_BUTTONS_BY_STATUS[status];
   const actionButton = ActionButton && <ActionButton consultationId={id} />;

@@ -1,9 +1,7 @@
-import { getCtgResource } from '../../../api/resources';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { NoDataState } from '../../../components/ServerStates';
-import { useServerData } from '../../../hooks/useServerData';
 import { t } from '../../../i18n';
 import { TraceCard } from '../../ctg/chart/TraceCard';
 import { ConclusionPanel } from '../../ctg/Conclusion';
@@ -11,15 +9,13 @@ import { CtgFiguresCard } from '../../ctg/CtgFigures';
 import { formatRecording } from '../../ctg/ctgText';
 import { CtgWarningBanners } from '../../ctg/CtgWarnings';
 import { FullScreenButton } from '../../ctg/FullScreenButton';
+import { useCachedCtg } from '../../ctg/useCachedCtg';
 import { StatusChip } from '../StatusChip';
 
 function Trace({ ctgId }) {
-  // The samples never change, so a trace that is already loaded is not downloaded again.
-  const query = useServerData(getCtgResource(ctgId), {
-    refetchOnMount: ({ state }) => !state.data,
-  });
+  const query = useCachedCtg(ctgId);
   const ctg = query.data;
-  if (!ctg) return <NoDataState query={query} />;
+  if (!ctg) return <NoDataState feature="ctg" query={query} />;
   return (
     <>
       <CtgWarningBanners ctg={ctg} />
