@@ -6,11 +6,10 @@ import {
   enterCode,
   inviteObstetrician,
   openProfileRow,
-  pressRow,
   requestSignInCode,
   waitForCode,
 } from './support/accounts';
-import { chooseOption, fillFields, findText, pressButton } from './support/controls';
+import { chooseOption, fillFields, findText, pressButton, pressRow } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { callApi } from './support/records';
 import { chooseDestinationType, openApp, signIn } from './support/signIn';

@@ -7,13 +7,19 @@ import {
   findComposer,
   openThread,
   postAction,
-  pressRow,
   seedAnswer,
   seedConsultation,
   seedMessage,
   sendMessage,
 } from './support/consultations';
-import { answerDialog, chooseMenuAction, findText, openTab, pressButton } from './support/controls';
+import {
+  answerDialog,
+  chooseMenuAction,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+} from './support/controls';
 import { expect, test as appTest } from './support/fixtures';
 import { openPatient } from './support/patients';
 import { callApi } from './support/records';

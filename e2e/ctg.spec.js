@@ -2,11 +2,17 @@ import {
   addObstetricianFixture,
   findChart,
   openTrace,
-  pressRow,
   QUESTION,
   uploadTrace,
 } from './support/consultations';
-import { answerDialog, fillFields, findText, openTab, pressButton } from './support/controls';
+import {
+  answerDialog,
+  fillFields,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+} from './support/controls';
 import { expect, test as appTest } from './support/fixtures';
 import { addPatient } from './support/patients';
 import { callApi, getRelativeInstant, seedEpisode } from './support/records';

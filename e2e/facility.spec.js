@@ -1,10 +1,4 @@
-import {
-  createPhoneNumber,
-  enterCode,
-  openProfileRow,
-  pressRow,
-  waitForCode,
-} from './support/accounts';
+import { createPhoneNumber, enterCode, openProfileRow, waitForCode } from './support/accounts';
 import {
   answerDialog,
   chooseSheetAction,
@@ -12,6 +6,7 @@ import {
   findText,
   openTab,
   pressButton,
+  pressRow,
 } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { findPatientRow, searchPatients } from './support/patients';

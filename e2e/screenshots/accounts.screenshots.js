@@ -4,11 +4,10 @@ import {
   buildWrongCode,
   enterCode,
   openProfileRow,
-  pressRow,
   requestSignInCode,
   waitForCode,
 } from '../support/accounts';
-import { fillFields, findText, openTab, pressButton } from '../support/controls';
+import { fillFields, findText, openTab, pressButton, pressRow } from '../support/controls';
 import { addPatient } from '../support/patients';
 import { callApi } from '../support/records';
 import { test } from '../support/screenshots';

@@ -10,10 +10,10 @@ import {
   LONG_NAME,
   openThread,
   postAction,
-  pressRow,
   seedAnswer,
   seedConsultation,
   seedMessage,
+  sendMessage,
 } from '../support/consultations';
 import {
   answerDialog,
@@ -21,6 +21,7 @@ import {
   findText,
   openTab,
   pressButton,
+  pressRow,
 } from '../support/controls';
 import { getRelativeDate, getRelativeInstant } from '../support/records';
 import { test as screenshotTest } from '../support/screenshots';
@@ -113,6 +114,37 @@ test('consultations overdue', async ({ page, midwife, obstetrician, captureScree
 
   await chooseMenuAction(page, t('consultations.summary.title'));
   await captureScreen('consultations-summary');
+});
+
+test('consultations unsent message', async ({ page, midwife, obstetrician, captureScreen }) => {
+  const consultation = await seedAnswer(
+    obstetrician,
+    await seedConsultation(midwife),
+    'reassuring',
+  );
+  await page.route('**/messages', (route) => route.abort());
+  await signIn(page, midwife);
+  await openThread(page);
+  await sendMessage(page, 'Terima kasih, Dok.');
+  await findText(page, t('errors.network')).waitFor();
+  await captureScreen('consultations-message-failed');
+
+  await postAction(obstetrician, consultation, 'close');
+  await findText(page, t('consultations.messages.unsent')).waitFor();
+  await captureScreen('consultations-thread-closed');
+});
+
+test('obstetrician takeover', async ({ page, context, midwife, obstetrician, captureScreen }) => {
+  const consultation = await seedConsultation(midwife);
+  await page.route('**/consultations/queue', async (route) => {
+    const json = [{ ...consultation, status: 'claimed', createdAt: addMinutes(new Date(), -40) }];
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await signIn(page, obstetrician);
+  await findText(page, t('consultations.inbox.idleClaim')).waitFor();
+  await captureScreen('inbox-takeover');
+  await context.setOffline(true);
+  await captureScreen('inbox-offline');
 });
 
 test('obstetrician inbox', async ({ page, midwife, obstetrician, captureScreen }) => {

@@ -1,15 +1,16 @@
+import { writeFile } from 'node:fs/promises';
+
 import { t } from '../../src/i18n';
 import {
   findChart,
   LONG_NAME,
   openCtgList,
   openTrace,
-  pressRow,
   QUESTION,
   seedLinkedTrace,
   uploadTrace,
 } from '../support/consultations';
-import { answerDialog, fillFields, findText, pressButton } from '../support/controls';
+import { answerDialog, fillFields, findText, pressButton, pressRow } from '../support/controls';
 import { seedEpisode } from '../support/records';
 import { resizeViewport, test } from '../support/screenshots';
 import { signIn } from '../support/signIn';
@@ -56,6 +57,23 @@ test('ctg warnings', async ({ page, context, midwife, captureScreen }) => {
   await captureScreen('ctg-list-offline');
   await pressRow(page, 'Siti Rahmawati');
   await captureScreen('ctg-detail-not-stored');
+});
+
+test('ctg without FHR', async ({ page, midwife, captureScreen }, testInfo) => {
+  const tracePath = testInfo.outputPath('trace.json');
+  const samples = Array.from({ length: 900 }, (_, second) => ({ t: second, fhr: null, toco: 12 }));
+  await writeFile(tracePath, JSON.stringify({ samples }));
+  await uploadTrace(midwife, '--file', tracePath, '--started-at', '2025-01-09T09:00:00+07:00');
+  const { patient } = await seedEpisode(midwife);
+  await signIn(page, midwife);
+  await openTrace(page);
+  await captureScreen('ctg-detail-no-fhr');
+
+  await pressButton(page, t('ctg.link.title'));
+  await pressRow(page, patient.name);
+  await answerDialog(page, t('ctg.link.confirm'));
+  await findText(page, t('errors.ctg_before_pregnancy')).waitFor();
+  await captureScreen('ctg-link-refused');
 });
 
 test('ctg request', async ({ page, context, midwife, language, captureScreen }) => {

@@ -4,9 +4,8 @@ import {
   createEmail,
   createPhoneNumber,
   openProfileRow,
-  pressRow,
 } from '../support/accounts';
-import { chooseSheetAction, findText, openTab, pressButton } from '../support/controls';
+import { chooseSheetAction, findText, openTab, pressButton, pressRow } from '../support/controls';
 import { searchPatients } from '../support/patients';
 import { callApi, seedEpisode } from '../support/records';
 import { test } from '../support/screenshots';

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { waitForMessage } from '../../dev/testing/testServer';
 import { parsePhoneNumber } from '../../src/domain/parsing';
 import { t } from '../../src/i18n';
-import { fillFields, openTab, pressButton } from './controls';
+import { fillFields, openTab, pressButton, pressRow } from './controls';
 
 const CODE_PATTERN = /\b(\d{6}|[A-Z2-9]{8})\b/;
 
@@ -52,11 +52,6 @@ export async function requestSignInCode(page, phone) {
 
 export async function enterCode(page, code) {
   await fillFields(page, { [t('accounts.code.label')]: code });
-}
-
-/** Presses the row or link whose text contains `text`. */
-export async function pressRow(page, text) {
-  await page.getByRole('button', { name: text }).click();
 }
 
 export async function openProfileRow(page, text) {

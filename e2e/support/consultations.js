@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import { t } from '../../src/i18n';
 import { formatFieldValue } from '../../src/i18n/clinicalText';
-import { chooseOption, fillFields, openTab, pressButton } from './controls';
+import { chooseOption, fillFields, openTab, pressButton, pressRow } from './controls';
 import { callApi, seedEpisode } from './records';
 
 export const LONG_NAME = 'Raden Ayu Siti Nurhaliza Kusumawardhani Prameswari Dewantari';
@@ -66,11 +66,6 @@ export function seedMessage(user, consultation, text) {
 export async function seedAnswer(obstetrician, consultation, conclusion = 'suspicious') {
   await postAction(obstetrician, consultation, 'claim');
   return postAction(obstetrician, consultation, 'answer', { conclusion, advice: ADVICE });
-}
-
-/** Presses the first row whose text includes `name`. */
-export async function pressRow(page, name) {
-  await page.getByRole('button', { name }).first().click();
 }
 
 export async function openCtgList(page) {

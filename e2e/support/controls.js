@@ -11,6 +11,11 @@ export async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Presses the first row or link whose text includes `name`. */
+export async function pressRow(page, name) {
+  await page.getByRole('button', { name }).first().click();
+}
+
 export async function openTab(page, tabName) {
   await page
     .getByRole('tab', { name: t(`common.tabs.${tabName}`) })
