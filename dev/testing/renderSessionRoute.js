@@ -25,6 +25,19 @@ export function getStoredEpisode() {
   return getEpisode(PREGNANCY_ID);
 }
 
+/** Renders the Labour screen of `labour`, by default at term. */
+export function renderLabour(labour, { sessions = [], ...records } = {}) {
+  return renderSessionRoute(
+    'Labour',
+    { sessionId: labour.id },
+    { pregnancy: { lmp: '2026-04-06' }, sessions: [labour, ...sessions], ...records },
+  );
+}
+
+export function getStoredLabour() {
+  return getStoredEpisode().sessions[0];
+}
+
 /** Presses the last 'radio' or 'checkbox' named `name`. */
 export function pressOption(role, name) {
   return act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));

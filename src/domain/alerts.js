@@ -1,11 +1,6 @@
 import { ALERT_RULES } from './alertRules';
-import { findLatest, MINUTE_MS, toTimestamp } from './calendarDates';
+import { findLatest, isEarlier, toClinicalTime } from './calendarDates';
 import { toDisplayValue } from './measurements';
-
-/** A time picker drops the seconds, so a referral is compared with an alert by the minute. */
-function toMinuteNumber(instant) {
-  return Math.floor(toTimestamp(instant) / MINUTE_MS);
-}
 
 /**
  * Returns `[{ code, field, value, time, isActedOn }]`; none for a closed pregnancy. `field` names
@@ -19,8 +14,9 @@ export function listAlerts(context, referrals) {
     if (matches.length === 0) return;
     const { field, value } = toDisplayValue(matches[0]);
     const time = findLatest(matches, 'measuredAt').measuredAt;
+    // The time of a manual factor or a CTG conclusion has seconds, and that of a referral has none.
     const isActedOn = referrals.some(
-      ({ referredAt }) => toMinuteNumber(referredAt) >= toMinuteNumber(time),
+      ({ referredAt }) => !isEarlier(referredAt, toClinicalTime(time)),
     );
     alerts.push({ code, field, value, time, isActedOn });
   });

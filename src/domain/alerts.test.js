@@ -132,6 +132,15 @@ test('delivery ends the fetal and labour alerts but not the maternal ones', () =
   expect(listCodes([buildLabour({ '07:00': values }, delivery)])).toEqual(['severe_hypertension']);
 });
 
+test.each([
+  ['a placenta time after the observation', { '08:05': { bloodLossMl: 600 } }, 100],
+  ['a total amended in the birth record', { '08:15': { bloodLossMl: 200 } }, 600],
+])('%s does not hide a blood loss of 600 ml', (_, observations, bloodLossMl) => {
+  const labour = buildLabour(observations, { ...delivery, bloodLossMl });
+
+  expect(listAlerts([labour])).toMatchObject([{ code: 'haemorrhage', value: 600 }]);
+});
+
 test('the first PNC ends the third-stage and blood-loss alerts', () => {
   const labour = buildLabour({}, { deliveredAt: buildInstant('05:00'), bloodLossMl: 700 });
 

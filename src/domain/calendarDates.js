@@ -47,6 +47,14 @@ export function findLatest(items, key) {
   );
 }
 
+/**
+ * Returns the ISO instant at the start of the minute of `instant`. A clinical time has no seconds,
+ * like a picked one, so times that are displayed as equal compare as equal.
+ */
+export function toClinicalTime(instant) {
+  return new Date(Math.floor(toTimestamp(instant) / MINUTE_MS) * MINUTE_MS).toISOString();
+}
+
 /** Returns the ISO instant `minuteCount` minutes after `instant`. */
 export function addMinutes(instant, minuteCount) {
   return new Date(toTimestamp(instant) + minuteCount * MINUTE_MS).toISOString();

@@ -1,6 +1,7 @@
 import { ALERT_RULES } from './alertRules';
 import { isEarlier } from './calendarDates';
 import { getFieldsTime } from './measurements';
+import { isAfterBirth } from './partograph';
 import { AUTO_FACTORS } from './riskCatalogue';
 import { matchConditions } from './riskFacts';
 import { createRuleContext } from './ruleContext';
@@ -75,7 +76,7 @@ export function listObservationFindings(observation, { session, episode, timeZon
   );
   const fields = {
     observations: [...earlierObservations, observation],
-    deliveredAt: deliveredAt && isEarlier(deliveredAt, time) ? deliveredAt : null,
+    deliveredAt: isAfterBirth(session, time) ? deliveredAt : null,
   };
   return listFindings(observation, { session: { ...session, fields }, time, episode, timeZone });
 }

@@ -38,8 +38,28 @@ export function listReadings(sessions) {
   return readings.sort(compareReadings);
 }
 
+/**
+ * Blood loss is a running total, and that of the birth record is edited without a time of its own.
+ * The latest total is therefore the largest.
+ */
+function findTotalBloodLoss(readings) {
+  let total = null;
+  readings.forEach((reading) => {
+    const value = reading.values.bloodLossMl;
+    if (value == null || value < total?.value) return;
+    total = { field: 'bloodLossMl', value, measuredAt: reading.measuredAt, reading };
+  });
+  return total;
+}
+
+/** Returns the total blood loss in ml of the INC `session`, or null if none is recorded. */
+export function getTotalBloodLossMl(session) {
+  return findTotalBloodLoss(listReadings([session]))?.value ?? null;
+}
+
 /** Returns `{ field, value, measuredAt, reading }` of the last reading with `field`, or null. */
 export function findLatestMeasurement(readings, field) {
+  if (field === 'bloodLossMl') return findTotalBloodLoss(readings);
   for (let index = readings.length - 1; index >= 0; index -= 1) {
     const reading = readings[index];
     const value = reading.values[field];

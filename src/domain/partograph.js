@@ -21,6 +21,11 @@ export function listObservations(session) {
   );
 }
 
+/** Returns whether `session` has a birth at or before `instant`. */
+export function isAfterBirth({ fields: { deliveredAt } }, instant) {
+  return Boolean(deliveredAt) && !isEarlier(instant, deliveredAt);
+}
+
 function findFirstDilation(observations, minimumCm) {
   return observations.find(({ dilationCm }) => dilationCm >= minimumCm);
 }

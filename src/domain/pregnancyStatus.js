@@ -1,6 +1,6 @@
 import { countDays, findLatest, isEarlier, toCalendarDate, toInstant } from './calendarDates';
 import { DOCTOR_REVIEW_GA_DAYS, EDD_GA_DAYS } from './gestation';
-import { listValidSessions } from './measurements';
+import { getTotalBloodLossMl, listValidSessions } from './measurements';
 import { LAST_POSTNATAL_DAY } from './postnatal';
 
 export const OUTCOME_PROMPT_GA_DAYS = 308;
@@ -30,7 +30,8 @@ export function getPregnancyEnd({ pregnancy: { outcome }, sessions }, timeZone) 
   if (session) {
     const { deliveredAt, newborns } = session.fields;
     const isStillbirth = newborns?.length && newborns.every(({ status }) => status === 'stillborn');
-    return createPregnancyEnd(session.fields, {
+    const details = { ...session.fields, bloodLossMl: getTotalBloodLossMl(session) };
+    return createPregnancyEnd(details, {
       type: isStillbirth ? 'stillbirth' : 'live_birth',
       endedOn: toCalendarDate(deliveredAt, timeZone),
       endedAt: deliveredAt,

@@ -4,9 +4,10 @@
 //   its position on the axis and a value is `{ field, value, verdict, severity }`.
 // - `verdict` is null where no reference applies, and `severity` is null for a normal value.
 // - `band` is `[{ day, low, high }]` or null. `notes` are codes that qualify the reference.
-import { countDays, isEarlier, toCalendarDate } from './calendarDates';
+import { countDays, toCalendarDate } from './calendarDates';
 import { getPregnancyStartDate, getTrimester, SEROTINUS_GA_DAYS } from './gestation';
 import { findLatestAuscultation, getBmi } from './measurements';
+import { isAfterBirth } from './partograph';
 import {
   compareWithBand,
   FUNDAL_BAND_GA_DAYS,
@@ -126,9 +127,8 @@ function computeWeightTrend(source) {
   return { ...createTrend('weightGainKg', source, { entries, band, notes }), baselineKg, bmi };
 }
 
-function isPostnatalReading({ session, measuredAt }, end) {
-  if (session.type !== 'INC') return session.type === 'PNC';
-  return Boolean(end?.deliveredAt) && isEarlier(end.deliveredAt, measuredAt);
+function isPostnatalReading({ session, measuredAt }) {
+  return session.type === 'PNC' || isAfterBirth(session, measuredAt);
 }
 
 /** Returns the six trends of the pregnancy, from a rule context and the assessment's `alerts`. */
@@ -140,7 +140,7 @@ export function listPregnancyTrends(context, { alerts, isMultiple }) {
     isMultiple,
     axis: startDate ? 'gestation' : 'date',
     startDate: startDate ?? context.pregnancy.registeredOn,
-    readings: context.readings.filter((reading) => !isPostnatalReading(reading, context.end)),
+    readings: context.readings.filter((reading) => !isPostnatalReading(reading)),
   };
   return [
     computeThresholdTrend('bp', source),
@@ -158,7 +158,7 @@ export function listPostnatalTrends({ readings, end, timeZone }) {
     timeZone,
     axis: 'postnatal',
     startDate: end.endedOn,
-    readings: readings.filter((reading) => isPostnatalReading(reading, end)),
+    readings: readings.filter(isPostnatalReading),
   };
   return ['bp', 'temperatureC', 'hbGdl']
     .map((code) => computeThresholdTrend(code, source))

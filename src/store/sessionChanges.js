@@ -1,6 +1,6 @@
 // Builds the arguments of `saveChanges` for sessions, outcomes and closures, with their visits.
 import { isUnderCare } from '../domain/agenda';
-import { isEarlier, toCalendarDate } from '../domain/calendarDates';
+import { isEarlier, toCalendarDate, toClinicalTime } from '../domain/calendarDates';
 import { getPregnancyStatus } from '../domain/pregnancyStatus';
 import { buildVisitCancellations, findVisitForSession, isVisitOpen } from '../domain/visits';
 import { t } from '../i18n';
@@ -23,6 +23,15 @@ export function readValidationClock() {
     now: new Date(lastServerTime),
     ...(clock.today < serverDate && { serverDate }),
   };
+}
+
+/**
+ * Returns the clinical time of a one-tap event that follows `earlierTime`, which may have come from
+ * a phone whose clock is ahead of this one.
+ */
+export function readTimeFollowing(earlierTime) {
+  const currentTime = toClinicalTime(readValidationClock().now);
+  return isEarlier(currentTime, earlierTime) ? earlierTime : currentTime;
 }
 
 function isRejectedForReason({ syncErrors = [] }) {

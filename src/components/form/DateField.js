@@ -88,7 +88,7 @@ export function DateField({ name, label, hint, isRequired, maximumDate, initialD
  * Its value is an ISO instant. Android has no combined picker, so the date is picked and then the
  * time. With `isCard`, the field is a card of its own at the top of a form.
  */
-export function DateTimeField({ name, label, hint, isRequired, isCard }) {
+export function DateTimeField({ name, label, hint, isRequired, isCard, onChange }) {
   const { value, setValue, error } = useField(name);
   const [picker, setPicker] = useState(null);
   const { DateTimePicker } = getPlatform();
@@ -107,6 +107,7 @@ export function DateTimeField({ name, label, hint, isRequired, isCard }) {
     };
     setPicker(null);
     setValue(set(picker.value, time).toISOString());
+    onChange?.();
   }
 
   const field = (

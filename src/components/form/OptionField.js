@@ -66,7 +66,7 @@ export function OptionField({
   const optionStyle = { flexBasis: `${90 / Math.min(columnCount, options.length)}%` };
   return (
     <Field name={name} label={label} hint={hint} error={error}>
-      <Row isWrapping role="radiogroup" aria-label={label}>
+      <Row isWrapping role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => (
           <OptionButton
             key={String(option.value)}
@@ -84,6 +84,7 @@ export function OptionField({
 }
 
 const styles = StyleSheet.create({
+  options: { alignItems: 'stretch' },
   option: {
     flexGrow: 1,
     minWidth: SIZES.touchTarget,

@@ -80,6 +80,12 @@ export const sessions = {
     message: 'It is earlier than the last sync, on %{date}.',
     confirm: 'The date above is correct',
   },
+  staleTime: {
+    title: 'Is the time above still right?',
+    message: 'You started this form a while ago.',
+    keep: 'Keep it',
+    useNow: 'Change to now',
+  },
   history: {
     title: 'History',
     created: 'First recorded',
@@ -142,5 +148,8 @@ export const sessions = {
     message: 'Reopen it, or start a new pregnancy, to record a session.',
   },
   archived: { title: 'This patient is archived', message: 'Restore her to record a session.' },
-  errors: { date_not_confirmed: 'Check the date above, then confirm it.' },
+  errors: {
+    date_not_confirmed: 'Check the date above, then confirm it.',
+    stale_time: 'Keep or change the time at the top, then save.',
+  },
 };

@@ -80,6 +80,12 @@ export const sessions = {
     message: 'Tanggalnya lebih awal dari sinkronisasi terakhir, %{date}.',
     confirm: 'Tanggal di atas sudah benar',
   },
+  staleTime: {
+    title: 'Waktu di atas masih benar?',
+    message: 'Formulir ini sudah lama dibuka.',
+    keep: 'Masih benar',
+    useNow: 'Ubah ke sekarang',
+  },
   history: {
     title: 'Riwayat',
     created: 'Pertama dicatat',
@@ -145,5 +151,8 @@ export const sessions = {
     title: 'Pasien ini diarsipkan',
     message: 'Pulihkan pasien untuk mencatat pemeriksaan.',
   },
-  errors: { date_not_confirmed: 'Periksa tanggal di atas, lalu centang.' },
+  errors: {
+    date_not_confirmed: 'Periksa tanggal di atas, lalu centang.',
+    stale_time: 'Pastikan dahulu waktu di atas, lalu simpan.',
+  },
 };

@@ -1,4 +1,3 @@
-import { startOfMinute } from 'date-fns';
 import { useWatch } from 'react-hook-form';
 
 import { zIncSessionContent, zLabourObservation } from '../../api/generated/schemas';
@@ -12,9 +11,9 @@ import {
   findValueErrors,
   hasFinding,
 } from '../../domain/validation/sessionRules';
+import { TIME_VALIDITY_MINUTES } from '../../domain/validation/timeCheck';
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
-import { getPlatform } from '../../services/platform';
 import { asksForReason } from '../../store/sessionChanges';
 import { ReasonCard } from '../sessions/form/ReasonCard';
 import { SessionDateCard } from '../sessions/form/SessionDateCard';
@@ -22,6 +21,7 @@ import { NoNewSessionScreen } from '../sessions/NoNewSessionScreen';
 import { formatSubtitle } from '../sessions/sessionText';
 import { createFormSchema, useSessionForm } from '../sessions/useSessionForm';
 import { getSessionParams } from '../sessions/withRecords';
+import { createObservationId } from './createObservationId';
 import { ObservationFields } from './ObservationFields';
 
 const AMENDMENT_SCHEMA = createFormSchema(
@@ -53,10 +53,10 @@ function AdmissionForm({ episode, visitId, navigation }) {
     episode,
     visitId,
     schema: ADMISSION_SCHEMA,
-    createDefaultValues: () => ({
-      // The time picker has no seconds, and an observation may be picked in the same minute.
-      date: startOfMinute(new Date()).toISOString(),
-      observation: { id: getPlatform().crypto.createId() },
+    timeValidityMinutes: TIME_VALIDITY_MINUTES.labour,
+    createDefaultValues: (currentTime) => ({
+      date: currentTime,
+      observation: { id: createObservationId() },
     }),
     applyValues: buildSession,
     findErrors: (values, context) => [

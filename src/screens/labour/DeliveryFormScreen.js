@@ -5,12 +5,14 @@ import { DateTimeField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { listSessionFindings } from '../../domain/liveFindings';
 import { normalizeNewborn } from '../../domain/outcomes';
+import { TIME_VALIDITY_MINUTES } from '../../domain/validation/timeCheck';
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
 import { useClockStore } from '../../store/clockStore';
 import { asksForReason } from '../../store/sessionChanges';
 import { buildCorrectionAction } from '../sessions/corrections';
 import { ChoiceField } from '../sessions/form/ChoiceField';
+import { ClinicalTimeField } from '../sessions/form/ClinicalTimeField';
 import { FindingBanners } from '../sessions/form/FindingBanners';
 import { MeasurementField } from '../sessions/form/MeasurementField';
 import { ReadingProvider } from '../sessions/form/ReadingProvider';
@@ -23,9 +25,11 @@ const SCHEMA = createFormSchema({
   fields: zIncFields.omit({ observations: true, disposition: true }),
 });
 
-function createDeliveryValues({ fields: { observations, disposition, newborns, ...delivery } }) {
-  const deliveredAt = new Date().toISOString();
-  return { fields: { deliveredAt, ...delivery, newborns: createNewbornValues(newborns) } };
+function createDeliveryValues(session, currentTime) {
+  const { observations, disposition, newborns, ...delivery } = session.fields;
+  return {
+    fields: { deliveredAt: currentTime, ...delivery, newborns: createNewbornValues(newborns) },
+  };
 }
 
 function normalizeValues({ fields, ...values }) {
@@ -41,7 +45,8 @@ export function DeliveryFormScreen({ episode, session, navigation }) {
     episode,
     session,
     schema: SCHEMA,
-    createDefaultValues: () => createDeliveryValues(session),
+    timeValidityMinutes: session.fields.deliveredAt ? null : TIME_VALIDITY_MINUTES.labour,
+    createDefaultValues: (currentTime) => createDeliveryValues(session, currentTime),
     normalizeValues,
     applyValues: (values, { fields }) => ({ fields: { ...fields, ...values.fields } }),
     savedMessage: t('labour.delivery.saved'),
@@ -69,11 +74,7 @@ export function DeliveryFormScreen({ episode, session, navigation }) {
         }
       >
         <Card>
-          <DateTimeField
-            name="fields.deliveredAt"
-            label={getFieldLabel('deliveredAt')}
-            isRequired
-          />
+          <ClinicalTimeField name="fields.deliveredAt" label={getFieldLabel('deliveredAt')} />
           <ChoiceField field="deliveryMode" />
         </Card>
         <NewbornFields name="fields.newborns" />

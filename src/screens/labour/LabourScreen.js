@@ -52,7 +52,7 @@ function LabourRecord(props) {
   return (
     <Screen
       title={t('labour.title')}
-      subtitle={formatSubtitle(episode, session.date)}
+      subtitle={formatSubtitle(episode, session.date, session.type)}
       headerTrailing={<OverflowMenu actions={listLabourActions(props)} />}
       footer={footer}
       onRefresh={syncNow}

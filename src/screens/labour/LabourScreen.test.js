@@ -9,27 +9,15 @@ import {
 import { pressButton, typeText } from '../../../dev/testing/renderScreen';
 import {
   getStoredEpisode,
+  getStoredLabour,
   pressOption,
-  renderSessionRoute,
+  renderLabour,
 } from '../../../dev/testing/renderSessionRoute';
 import { signInOffline } from '../../../dev/testing/testSignIn';
 import { getLatestValues } from './labourState';
 
 const NOW = buildInstant('10:00');
-const TERM_PREGNANCY = { lmp: '2026-04-06' };
 const DELIVERY = { deliveredAt: buildInstant('09:50') };
-
-function renderLabour(labour, { sessions = [], ...records } = {}) {
-  return renderSessionRoute(
-    'Labour',
-    { sessionId: labour.id },
-    { pregnancy: TERM_PREGNANCY, sessions: [labour, ...sessions], ...records },
-  );
-}
-
-function getStoredLabour() {
-  return getStoredEpisode().sessions[0];
-}
 
 async function chooseMenuAction(name) {
   await pressButton('More actions');

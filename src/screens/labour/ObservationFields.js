@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { listObservationFindings } from '../../domain/liveFindings';
+import { isAfterBirth } from '../../domain/partograph';
 import { findObservationErrors } from '../../domain/validation/sessionRules';
 import { t } from '../../i18n';
 import { getFieldLabel, getShortFieldLabel } from '../../i18n/clinicalText';
@@ -14,7 +15,6 @@ import { FindingBanners } from '../sessions/form/FindingBanners';
 import { MeasurementField } from '../sessions/form/MeasurementField';
 import { ReadingProvider, useReading } from '../sessions/form/ReadingProvider';
 import { BloodPressureFields, PulseAndTemperatureFields } from '../sessions/form/VitalFields';
-import { isAfterBirth } from './labourState';
 
 const FETAL_FIELDS = ['fhrBpm', 'secondFetusFhrBpm', 'isFhrNotHeard'];
 const PROGRESS_FIELDS = [

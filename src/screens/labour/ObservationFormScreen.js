@@ -3,19 +3,21 @@ import { useWatch } from 'react-hook-form';
 
 import { zLabourObservation } from '../../api/generated/schemas';
 import { OverflowMenu } from '../../components/BottomSheet';
-import { DateTimeField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { isAfterBirth } from '../../domain/partograph';
 import { findObservationErrors } from '../../domain/validation/sessionRules';
+import { TIME_VALIDITY_MINUTES } from '../../domain/validation/timeCheck';
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
-import { getPlatform } from '../../services/platform';
 import { asksForReason } from '../../store/sessionChanges';
 import { buildCorrectionAction } from '../sessions/corrections';
+import { ClinicalTimeField } from '../sessions/form/ClinicalTimeField';
 import { ReasonCard } from '../sessions/form/ReasonCard';
 import { createFormSchema, useSessionForm } from '../sessions/useSessionForm';
 import { getSessionParams } from '../sessions/withRecords';
-import { findObservation, isAfterBirth } from './labourState';
+import { createObservationId } from './createObservationId';
+import { findObservation } from './labourState';
 import { ObservationFields } from './ObservationFields';
 
 const SCHEMA = createFormSchema({ observation: zLabourObservation });
@@ -47,10 +49,11 @@ function ObservationForm({ episode, session, observationId, navigation }) {
     episode,
     session,
     schema: SCHEMA,
-    createDefaultValues: () => ({
+    timeValidityMinutes: observationId ? null : TIME_VALIDITY_MINUTES.labour,
+    createDefaultValues: (currentTime) => ({
       observation: findObservation(session, observationId) ?? {
-        id: getPlatform().crypto.createId(),
-        observedAt: new Date().toISOString(),
+        id: createObservationId(),
+        observedAt: currentTime,
       },
     }),
     applyValues: applyObservation,
@@ -79,7 +82,7 @@ function ObservationForm({ episode, session, observationId, navigation }) {
       headerTrailing={observationId && <OverflowMenu actions={[removeAction]} />}
       submitLabel={t('labour.observation.save')}
     >
-      <DateTimeField name="observation.observedAt" label={getFieldLabel('observedAt')} isCard />
+      <ClinicalTimeField name="observation.observedAt" label={getFieldLabel('observedAt')} isCard />
       {observationId && asksForReason(session) && <ReasonCard />}
       <ObservationFields
         episode={episode}

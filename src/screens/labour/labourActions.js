@@ -4,27 +4,20 @@ import { getPregnancyStatus } from '../../domain/pregnancyStatus';
 import { t } from '../../i18n';
 import { requestConfirmation } from '../../store/feedbackStore';
 import { saveWithFeedback } from '../../store/saveWithFeedback';
-import { readValidationClock } from '../../store/sessionChanges';
+import { readTimeFollowing } from '../../store/sessionChanges';
 import { buildCorrectionAction } from '../sessions/corrections';
 import { getSessionParams } from '../sessions/withRecords';
 import { isLabourOngoing } from './labourState';
 
 const DISPOSITION_ICONS = { referred: 'local-hospital', not_in_labour: 'home' };
 
-/** A second press during the write would queue another time, which conflicts with the first. */
-const savingSessionIds = new Set();
-
-async function fillFields(session, fields, message) {
-  if (savingSessionIds.has(session.id)) return false;
-  savingSessionIds.add(session.id);
+function fillFields(session, fields, message) {
   const content = { fields: { ...session.fields, ...fields } };
-  const isSaved = await saveWithFeedback([{ record: session, content }], message);
-  savingSessionIds.delete(session.id);
-  return isSaved;
+  return saveWithFeedback([{ record: session, content }], message);
 }
 
 export function recordPlacentaNow(session) {
-  const placentaDeliveredAt = readValidationClock().now.toISOString();
+  const placentaDeliveredAt = readTimeFollowing(session.fields.deliveredAt);
   return fillFields(session, { placentaDeliveredAt }, t('labour.placenta.saved'));
 }
 

@@ -1,8 +1,7 @@
 // What the labour screens derive from an INC session.
 import { isUnderCare } from '../../domain/agenda';
-import { isEarlier } from '../../domain/calendarDates';
-import { listReadings } from '../../domain/measurements';
-import { getLabourStage, getPartograph } from '../../domain/partograph';
+import { getTotalBloodLossMl, listReadings } from '../../domain/measurements';
+import { getLabourStage, getPartograph, isAfterBirth } from '../../domain/partograph';
 import { getPregnancyStatus } from '../../domain/pregnancyStatus';
 
 /** Fields that are measured together: a new value of one ends the earlier value of the other. */
@@ -10,10 +9,6 @@ const PAIRED_FIELDS = { bpSys: 'bpDia', isFhrNotHeard: 'fhrBpm', fhrBpm: 'isFhrN
 
 export function findObservation(session, observationId) {
   return session.fields.observations?.find(({ id }) => id === observationId) ?? null;
-}
-
-export function isAfterBirth({ fields: { deliveredAt } }, instant) {
-  return Boolean(deliveredAt) && isEarlier(deliveredAt, instant);
 }
 
 /** Returns whether `session` is the labour that she is in now. */
@@ -33,13 +28,13 @@ export function getLatestValues(session) {
   const { deliveredAt } = session.fields;
   const latestValues = {};
   for (const { measuredAt, values } of listReadings([session])) {
-    if (deliveredAt && isEarlier(measuredAt, deliveredAt)) continue;
+    if (deliveredAt && !isAfterBirth(session, measuredAt)) continue;
     for (const [field, pairedField] of Object.entries(PAIRED_FIELDS)) {
       if (values[field]) delete latestValues[pairedField];
     }
     Object.assign(latestValues, values);
   }
-  return latestValues;
+  return { ...latestValues, bloodLossMl: getTotalBloodLossMl(session) };
 }
 
 /** Returns 'latent', 'second' or the partograph's `delayStatus` for an ongoing labour. */

@@ -55,7 +55,9 @@ export function SessionCard({ session, episode }) {
             {formatDate(session.date)}
           </AppText>
         </Row>
-        <AppText variant="secondary">{formatPregnancyTime(episode, session.date)}</AppText>
+        <AppText variant="secondary">
+          {formatPregnancyTime(episode, session.date, session.type)}
+        </AppText>
       </Row>
       {!session.voided && (
         <SessionSummary session={session} episode={episode} findings={findings} />

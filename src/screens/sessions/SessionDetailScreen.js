@@ -69,7 +69,7 @@ export function SessionDetailScreen({ episode, session, navigation }) {
   return (
     <Screen
       title={t(`sessions.titles.${session.type}`)}
-      subtitle={formatSubtitle(episode, session.date)}
+      subtitle={formatSubtitle(episode, session.date, session.type)}
       headerTrailing={
         <OverflowMenu actions={[buildCorrectionAction(navigation, session, { correction })]} />
       }

@@ -10,6 +10,7 @@ import { getGaDaysAt } from '../../domain/gestation';
 import { listSessionFindings } from '../../domain/liveFindings';
 import { getKfCode } from '../../domain/postnatal';
 import { findOpenLabour, getPostnatalDay, getPregnancyEnd } from '../../domain/pregnancyStatus';
+import { TIME_VALIDITY_MINUTES } from '../../domain/validation/timeCheck';
 import { t } from '../../i18n';
 import { useClockStore } from '../../store/clockStore';
 import { asksForReason } from '../../store/sessionChanges';
@@ -60,11 +61,10 @@ function SessionForm({ episode, session, type, end, visitId, navigation }) {
     return Math.max(0, getPostnatalDay(end.endedOn, toCalendarDate(instant, timeZone)));
   }
 
-  function createDefaultValues() {
+  function createDefaultValues(currentTime) {
     if (session) return { date: session.date, notes: session.notes, fields: session.fields };
-    const now = new Date().toISOString();
-    const fields = type === 'PNC' ? { pncVisit: getKfCode(getPostnatalDayAt(now)) } : {};
-    return { date: now, fields };
+    const fields = type === 'PNC' ? { pncVisit: getKfCode(getPostnatalDayAt(currentTime)) } : {};
+    return { date: currentTime, fields };
   }
 
   const form = useSessionForm({
@@ -73,6 +73,7 @@ function SessionForm({ episode, session, type, end, visitId, navigation }) {
     session,
     visitId,
     schema: SCHEMAS[type],
+    timeValidityMinutes: session ? null : TIME_VALIDITY_MINUTES.session,
     createDefaultValues,
     applyValues: (values) => ({
       ...(!session && { pregnancyId, type }),

@@ -7,12 +7,16 @@ import { describeFinding } from '../../i18n/clinicalText';
 import { formatGestationalAge, joinParts } from '../../i18n/format';
 import { readClock } from '../../store/clockStore';
 
-/** "32 mgg 4 hr" at `instant`, or "Nifas hari ke-3" once the pregnancy has ended. */
-export function formatPregnancyTime(episode, instant) {
+/**
+ * "32 mgg 4 hr" at `instant`, or "Nifas hari ke-3" once the pregnancy has ended. An outcome has no
+ * time of day, so on its date the optional `sessionType` tells which of the two applies.
+ */
+export function formatPregnancyTime(episode, instant, sessionType) {
   const { timeZone } = readClock();
   const date = toCalendarDate(instant, timeZone);
   const end = getPregnancyEnd(episode, timeZone);
-  if (end && !isEarlier(instant, end.endedAt)) {
+  const precedesEnd = sessionType === 'ANC' || sessionType === 'INC';
+  if (end && !precedesEnd && !isEarlier(instant, end.endedAt)) {
     const day = getPostnatalDay(end.endedOn, date);
     return t(end.isLoss ? 'sessions.dayAfterLoss' : 'clinical.postnatalDay', { day });
   }
@@ -21,8 +25,8 @@ export function formatPregnancyTime(episode, instant) {
 }
 
 /** "Siti Rahmawati · 32 mgg 4 hr" */
-export function formatSubtitle(episode, instant) {
-  return joinParts(episode.patient.name, formatPregnancyTime(episode, instant));
+export function formatSubtitle(episode, instant, sessionType) {
+  return joinParts(episode.patient.name, formatPregnancyTime(episode, instant, sessionType));
 }
 
 /** Like `describeFinding`. An abnormal value has a title and no advice. */

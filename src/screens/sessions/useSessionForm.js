@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { zRecordUpdate } from '../../api/generated/schemas';
+import { toClinicalTime } from '../../domain/calendarDates';
 import { findSessionErrors } from '../../domain/validation/sessionRules';
+import { createTimeCheck, findStaleTimeErrors } from '../../domain/validation/timeCheck';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { getPlatform } from '../../services/platform';
 import { showSnackbar } from '../../store/feedbackStore';
@@ -32,6 +34,8 @@ function findConfirmationErrors({ isDateConfirmed }, { serverDate }) {
  * A useRecordForm that creates a session of `episode`, or updates `session`.
  *
  * - `schema` comes from `createFormSchema`, and `normalizeValues(values)` runs before it.
+ * - `createDefaultValues(currentTime)` returns the initial values. If they propose `currentTime`,
+ *   `timeValidityMinutes` is how long it can be saved without a confirmation.
  * - `applyValues(values, session)` returns the session's top-level fields to store.
  * - `findErrors(values, context)` replaces the rules of `findSessionErrors`, whose context it gets.
  * - `onSaved(sessionId)` leaves the screen.
@@ -42,6 +46,7 @@ export function useSessionForm({
   session,
   visitId,
   schema,
+  timeValidityMinutes,
   createDefaultValues,
   normalizeValues,
   applyValues,
@@ -51,7 +56,10 @@ export function useSessionForm({
   savedMessage,
   onSaved,
 }) {
-  const [defaultValues] = useState(createDefaultValues);
+  const [defaultValues] = useState(() => ({
+    ...createDefaultValues(toClinicalTime(new Date())),
+    timeCheck: timeValidityMinutes ? createTimeCheck(new Date(), timeValidityMinutes) : null,
+  }));
 
   // An update is relative to the session as the form opened it, so it undoes no concurrent edit.
   function buildUpdate(values, { openedSession }) {
@@ -67,7 +75,11 @@ export function useSessionForm({
     const formErrors = session
       ? findReasonErrors(buildUpdate(values, snapshot))
       : findConfirmationErrors(values, clock);
-    return [...findErrors(values, { episode, ...clock }), ...formErrors];
+    return [
+      ...findErrors(values, { episode, ...clock }),
+      ...formErrors,
+      ...findStaleTimeErrors(values, new Date()),
+    ];
   }
 
   function buildChanges(values, snapshot) {
