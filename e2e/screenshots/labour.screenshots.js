@@ -75,6 +75,20 @@ test('active labour', async ({ page, context, midwife, captureScreen }) => {
   await captureScreen('labour-rejected');
 });
 
+test('expired draft time', async ({ page, midwife, captureScreen }) => {
+  await seedLabour(midwife, { patient, observations });
+  await signIn(page, midwife);
+  await openLabour(page, patient.name);
+  await pressButton(page, t('labour.observation.add'));
+  await fillMeasurements(page, { fhrBpm: 140 });
+  await pressButton(page, t('common.back'));
+
+  await page.clock.setSystemTime(getInstantMinutesAgo(-11));
+  await pressButton(page, t('labour.observation.add'));
+  await pressButton(page, t('labour.observation.save'));
+  await captureScreen('labour-expired-time');
+});
+
 test('birth', async ({ page, midwife, captureScreen }) => {
   const newborns = [{ status: 'live', sex: 'female', weightG: 2400, apgar1: 7, apgar5: 9 }];
   const fields = { deliveredAt: getInstantMinutesAgo(5), deliveryMode: 'spontaneous', newborns };

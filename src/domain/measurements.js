@@ -1,6 +1,7 @@
 // A reading is the values recorded at one clinical time: an ANC or PNC session, a labour
 // observation or a delivery. A measurement is one field of a reading.
 import { toTimestamp } from './calendarDates';
+import { getGaDaysAt, getTrimester } from './gestation';
 
 /** Returns the sessions of `type` that are not voided, in the given order. */
 export function listValidSessions(sessions, type) {
@@ -102,6 +103,14 @@ export function toDisplayValue({ field, value, reading }) {
   const isPressure = field === 'bpSys' || field === 'bpDia';
   const pressure = isPressure ? joinBloodPressure(reading.values) : null;
   return pressure ? { field: 'bp', value: pressure } : { field, value };
+}
+
+/** Returns the pre-pregnancy weight, else a first weight of trimester 1, else null. */
+export function getBaselineWeightKg({ pregnancy, readings, timeZone }) {
+  if (pregnancy.prePregnancyWeightKg != null) return pregnancy.prePregnancyWeightKg;
+  const reading = readings.find(({ values }) => values.weightKg != null);
+  const gaDays = reading && getGaDaysAt(pregnancy, reading.measuredAt, timeZone);
+  return getTrimester(gaDays) === 1 ? reading.values.weightKg : null;
 }
 
 /** Returns the body mass index, or null without `weightKg` or `heightCm`. */

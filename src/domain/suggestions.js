@@ -1,6 +1,6 @@
 import { isEarlier } from './calendarDates';
 import { matchActionLine, matchPresentation } from './labourFindings';
-import { findLatestMeasurement, getBmi, toDisplayValue } from './measurements';
+import { findLatestMeasurement, getBaselineWeightKg, getBmi, toDisplayValue } from './measurements';
 import { getRiskFactor } from './riskCatalogue';
 import { createFact, readFact } from './riskFacts';
 import { createRuleContext } from './ruleContext';
@@ -14,6 +14,10 @@ function findReactiveResult({ readings }, field) {
   return measurement?.value === 'reactive' ? measurement : null;
 }
 
+function readBaselineBmi(context) {
+  return createFact('bmi', getBmi(getBaselineWeightKg(context), context.patient.heightCm));
+}
+
 /** Manual factor code -> function that returns the measurement that suggests it, if any. */
 const SUGGESTION_RULES = {
   breech_presentation: (context) => matchPresentation(context, ['breech'])[0],
@@ -25,8 +29,7 @@ const SUGGESTION_RULES = {
   hepatitis_b: (context) => findReactiveResult(context, 'hbsagResult'),
   previous_pregnancy_loss: ({ pregnancy }) =>
     requireMinimum(createFact('abortus', pregnancy.abortus), 1),
-  obesity: ({ patient, pregnancy }) =>
-    requireMinimum(createFact('bmi', getBmi(pregnancy.prePregnancyWeightKg, patient.heightCm)), 30),
+  obesity: (context) => requireMinimum(readBaselineBmi(context), 30),
   long_birth_interval: (context) => requireMinimum(readFact(context, 'birthIntervalMonths'), 120),
 };
 

@@ -29,6 +29,13 @@ test.each([
 });
 
 test.each([
+  [90, '2026-10-11', ['obesity']],
+  [91, '2026-10-10', []],
+])('a first weight with a BMI of 30 on day %i (LMP %s) suggests %j', (_, lmp, expected) => {
+  expect(listCodes({ fields: { weightKg: 67.5 }, pregnancy: { lmp } })).toEqual(expected);
+});
+
+test.each([
   [{ fhrBpm: 140, secondFetusFhrBpm: 140 }, ['multiple_pregnancy']],
   [{ fhrBpm: 140 }, []],
   [{ hivResult: 'reactive' }, ['hiv']],

@@ -5,8 +5,8 @@
 // - `verdict` is null where no reference applies, and `severity` is null for a normal value.
 // - `band` is `[{ day, low, high }]` or null. `notes` are codes that qualify the reference.
 import { countDays, toCalendarDate } from './calendarDates';
-import { getPregnancyStartDate, getTrimester, SEROTINUS_GA_DAYS } from './gestation';
-import { findLatestAuscultation, getBmi } from './measurements';
+import { getPregnancyStartDate, SEROTINUS_GA_DAYS } from './gestation';
+import { findLatestAuscultation, getBaselineWeightKg, getBmi } from './measurements';
 import { isAfterBirth } from './partograph';
 import {
   compareWithBand,
@@ -95,17 +95,12 @@ function computeFundalTrend(source) {
 function computeWeightTrend(source) {
   const { patient, pregnancy, axis, isMultiple } = source;
   const weights = listEntries(source, ['weightKg'], (value) => assessAgainstBand(value, null));
-  const isFirstWeightBaseline =
-    pregnancy.prePregnancyWeightKg == null &&
-    axis === 'gestation' &&
-    getTrimester(weights[0]?.day) === 1;
-  const baselineKg = isFirstWeightBaseline
-    ? weights[0].values[0].value
-    : pregnancy.prePregnancyWeightKg;
+  const baselineKg = getBaselineWeightKg(source);
   if (baselineKg == null) {
     return createTrend('weightKg', source, { entries: weights, notes: ['no_baseline'] });
   }
 
+  const isFirstWeightBaseline = pregnancy.prePregnancyWeightKg == null;
   const bmi = getBmi(baselineKg, patient.heightCm);
   const hasBand = axis === 'gestation' && !isMultiple && bmi !== null;
   const getBand = (day) => getWeightGainBand(bmi, day);

@@ -8,6 +8,11 @@ import {
   isBeforePregnancy,
 } from './ruleErrors';
 
+function lacksLiveNewborn({ type, newborns }) {
+  const isAllStillborn = newborns?.length > 0 && newborns.every(({ status }) => status !== 'live');
+  return type === 'live_birth' && isAllStillborn;
+}
+
 /** Returns the `[{ field, code }]` of saving `outcome`, or of removing it when it is null. */
 export function findOutcomeErrors(outcome, { episode: { pregnancy, sessions }, now, timeZone }) {
   const end = getPregnancyEnd({ pregnancy: { outcome }, sessions }, timeZone);
@@ -15,9 +20,23 @@ export function findOutcomeErrors(outcome, { episode: { pregnancy, sessions }, n
     ...collectErrors([
       ['outcome.date', 'future_date', outcome && outcome.date > toCalendarDate(now, timeZone)],
       ['outcome.date', 'before_pregnancy', outcome && isBeforePregnancy(outcome.date, pregnancy)],
+      ['outcome.type', 'live_newborn_required', outcome && lacksLiveNewborn(outcome)],
     ]),
     ...findEndErrors('outcome.date', end, { sessions, timeZone }),
   ];
+}
+
+/** Returns the `[{ field, code }]` of closing the pregnancy of `episode` on `closedOn`. */
+export function findClosureErrors(closedOn, { episode, today, timeZone }) {
+  const sessionDates = episode.sessions
+    .filter(({ voided }) => !voided)
+    .map(({ date }) => toCalendarDate(date, timeZone));
+  const careDates = sessionDates.concat(getPregnancyEnd(episode, timeZone)?.endedOn ?? []);
+  return collectErrors([
+    ['closedOn', 'future_date', closedOn > today],
+    ['closedOn', 'before_pregnancy', isBeforePregnancy(closedOn, episode.pregnancy)],
+    ['closedOn', 'before_last_care', careDates.some((date) => closedOn < date)],
+  ]);
 }
 
 function checkPregnancy(pregnancy, { episode, now, timeZone }) {

@@ -27,14 +27,14 @@ export function isAfterEnd(instant, end, timeZone) {
 
 /** Returns the errors on `field` if the pregnancy's end became `end`, which may be null. */
 export function findEndErrors(field, end, { sessions, timeZone }) {
-  const hasLaterAnc = listValidSessions(sessions, 'ANC').some(
-    ({ date }) => end && isAfterEnd(date, end, timeZone),
-  );
+  const hasLaterSession = (type) =>
+    listValidSessions(sessions, type).some(({ date }) => end && isAfterEnd(date, end, timeZone));
   const hasEarlierPnc = listValidSessions(sessions, 'PNC').some(
     ({ date }) => !end || isEarlier(date, end.endedAt),
   );
   return collectErrors([
-    [field, 'before_last_anc', hasLaterAnc],
+    [field, 'before_last_anc', hasLaterSession('ANC')],
+    [field, 'before_admission', hasLaterSession('INC')],
     [field, 'pnc_exists', hasEarlierPnc],
   ]);
 }

@@ -5,6 +5,7 @@ export const labour = {
   details: 'Details and history',
   recordBirth: 'Record birth',
   admittedAt: 'Admitted %{time}',
+  noDilation: 'Dilation not examined yet',
   stageSince: 'since %{time}',
   admission: {
     title: 'Admit in labour',

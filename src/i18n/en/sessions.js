@@ -133,7 +133,7 @@ export const sessions = {
       saved: 'Labour care resumed',
     },
   },
-  voidedNotice: 'This session counts nowhere.',
+  voidedNotice: 'It no longer counts for risks or charts.',
   empty: {
     title: 'No sessions yet',
     open: 'Record her first session with the button below.',

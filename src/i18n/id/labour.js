@@ -5,6 +5,7 @@ export const labour = {
   details: 'Rincian dan riwayat',
   recordBirth: 'Catat kelahiran',
   admittedAt: 'Masuk %{time}',
+  noDilation: 'Pembukaan belum diperiksa',
   stageSince: 'sejak %{time}',
   admission: {
     title: 'Terima ibu bersalin',

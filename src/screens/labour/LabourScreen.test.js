@@ -37,6 +37,12 @@ test('the next FHR is due 30 minutes after the last', async () => {
   expect(screen.getByText('FHR next 10:15')).toBeOnTheScreen();
 });
 
+test('a labour without a dilation is not called latent', async () => {
+  await renderLabour(buildLabour({ '09:45': { fhrBpm: 140 } }));
+
+  expect(screen.queryByText(/latent/i)).toBeNull();
+});
+
 test('an FHR that is no longer heard is not a latest value', () => {
   const labour = buildLabour({ '09:00': { fhrBpm: 140 }, '09:30': { isFhrNotHeard: true } });
 
@@ -145,4 +151,33 @@ test('a birth is recorded again after its removal from an edited form', async ()
   await pressButton('Save birth');
 
   expect(getStoredLabour().fields.deliveredAt).toBe(NOW);
+});
+
+test('a restored draft of a birth removal also removes the placenta recorded meanwhile', async () => {
+  await renderLabour(buildLabour({}, DELIVERY));
+  await pressButton('Edit birth record');
+  await chooseMenuAction('Remove birth record');
+  await pressOption('radio', 'Wrong patient');
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressButton('Delivered now');
+
+  await pressButton('Edit birth record');
+  await chooseMenuAction('Remove birth record');
+  await pressButton('Remove birth record');
+
+  expect(getStoredLabour().fields).toEqual({});
+});
+
+test('"Delivered now" pressed twice before a render stores one entry', async () => {
+  await renderLabour(buildLabour({}, DELIVERY));
+  const button = screen.getByRole('button', { name: 'Delivered now' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    jest.setSystemTime(Date.parse(NOW) + 100);
+    fireEvent.press(button);
+  });
+
+  expect(getStoredLabour().amendments).toHaveLength(1);
 });

@@ -15,7 +15,7 @@ import { FindingBanner } from '../sessions/form/FindingBanners';
 import { getSessionParams } from '../sessions/withRecords';
 import { DueChips } from './DueChips';
 import { recordPlacentaNow } from './labourActions';
-import { getProgressStatus, isLabourOngoing } from './labourState';
+import { getKnownStage, getProgressStatus, isLabourOngoing } from './labourState';
 import { LatestValues } from './LatestValues';
 import { useLabourFindings } from './useLabourFindings';
 
@@ -68,12 +68,13 @@ export function LabourStatusCard({ session, episode, dueChecks }) {
   const alerts = findings.filter(({ kind }) => kind === 'alert');
   const otherFindings = findings.filter(({ kind }) => kind !== 'alert');
   const { stage, startedAt } = getLabourStage(session);
-  const caption = isObserved
-    ? joinParts(
-        t(`clinical.labourStages.${stage}`),
-        t('labour.stageSince', { time: formatTime(startedAt) }),
-      )
-    : t('labour.admittedAt', { time: formatDateTime(session.date) });
+  const caption =
+    isObserved && getKnownStage(session)
+      ? joinParts(
+          t(`clinical.labourStages.${stage}`),
+          t('labour.stageSince', { time: formatTime(startedAt) }),
+        )
+      : t('labour.admittedAt', { time: formatDateTime(session.date) });
 
   return (
     <>

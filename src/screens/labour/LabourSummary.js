@@ -1,17 +1,24 @@
 import { AppText } from '../../components/AppText';
-import { getLabourStage } from '../../domain/partograph';
 import { t } from '../../i18n';
 import { formatFieldValue, formatMeasurement } from '../../i18n/clinicalText';
 import { joinParts } from '../../i18n/format';
 import { BirthSummary } from './BirthSummary';
+import { getKnownStage } from './labourState';
 import { joinFieldValues } from './labourText';
 import { LatestValues } from './LatestValues';
 import { useLabourFindings } from './useLabourFindings';
 
+function formatLabourState(session) {
+  const { disposition } = session.fields;
+  if (disposition) return formatFieldValue('disposition', disposition);
+  const stage = getKnownStage(session);
+  return t(stage ? `clinical.labourStages.${stage}` : 'labour.noDilation');
+}
+
 /** The body of an INC session's card: the birth, or else the latest values and the stage. */
 export function LabourSummary({ session, episode }) {
   const findings = useLabourFindings(session, episode);
-  const { deliveredAt, newborns, disposition } = session.fields;
+  const { deliveredAt, newborns } = session.fields;
   if (deliveredAt) {
     const title = joinParts(
       formatMeasurement({ field: 'deliveredAt', value: deliveredAt }),
@@ -22,11 +29,7 @@ export function LabourSummary({ session, episode }) {
   return (
     <>
       <LatestValues session={session} findings={findings} />
-      <AppText variant="label">
-        {disposition
-          ? formatFieldValue('disposition', disposition)
-          : t(`clinical.labourStages.${getLabourStage(session).stage}`)}
-      </AppText>
+      <AppText variant="label">{formatLabourState(session)}</AppText>
     </>
   );
 }

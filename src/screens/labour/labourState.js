@@ -37,8 +37,14 @@ export function getLatestValues(session) {
   return { ...latestValues, bloodLossMl: getTotalBloodLossMl(session) };
 }
 
-/** Returns 'latent', 'second' or the partograph's `delayStatus` for an ongoing labour. */
-export function getProgressStatus(session) {
+/** Returns the stage to display, or null while no dilation shows that she is in the latent phase. */
+export function getKnownStage(session) {
   const { stage } = getLabourStage(session);
+  return stage === 'latent' && getLatestValues(session).dilationCm == null ? null : stage;
+}
+
+/** Returns `getKnownStage`, or in the active phase the partograph's `delayStatus`. */
+export function getProgressStatus(session) {
+  const stage = getKnownStage(session);
   return stage === 'active' ? getPartograph(session).delayStatus : stage;
 }

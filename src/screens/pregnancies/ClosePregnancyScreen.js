@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { OptionField } from '../../components/form/OptionField';
-import { findClosureErrors } from '../../domain/outcomes';
+import { findClosureErrors } from '../../domain/validation/pregnancyRules';
 import { listVisitsToCancel } from '../../domain/visits';
 import { findFieldSchema } from '../../hooks/formValidation';
 import { useAssessment } from '../../hooks/useAssessment';

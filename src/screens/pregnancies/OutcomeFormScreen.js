@@ -9,7 +9,7 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { findOutcomeTypeErrors, normalizeOutcome } from '../../domain/outcomes';
+import { normalizeOutcome } from '../../domain/outcomes';
 import { findOpenLabour, getPregnancyEnd } from '../../domain/pregnancyStatus';
 import { findOutcomeErrors } from '../../domain/validation/pregnancyRules';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -60,10 +60,7 @@ function OutcomeForm({ episode, labourAction, navigation }) {
       outcome: { ...pregnancy.outcome, newborns: createNewbornValues(pregnancy.outcome?.newborns) },
     },
     buildContent: ({ outcome }) => ({ outcome: normalizeOutcome(outcome) }),
-    findErrors: ({ outcome }) => [
-      ...findOutcomeErrors(outcome, { episode, ...readClock() }),
-      ...findOutcomeTypeErrors(outcome),
-    ],
+    findErrors: ({ outcome }) => findOutcomeErrors(outcome, { episode, ...readClock() }),
     syncErrors: pregnancy.syncErrors,
     async onSave({ outcome }, snapshot) {
       await saveChanges(buildOutcomeUpdate(episode, { ...snapshot, outcome }));

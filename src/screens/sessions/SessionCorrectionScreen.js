@@ -36,7 +36,9 @@ export function SessionCorrectionScreen({
     session,
     schema: SCHEMA,
     createDefaultValues: () => ({}),
-    applyValues: (values, openedSession) => buildContent(openedSession, observationId),
+    // The draft holds only a reason, so it also applies to what was recorded after it.
+    getBaseSession: () => session,
+    applyValues: () => buildContent(session, observationId),
     findErrors: (values, context) =>
       findErrors({ ...session, ...buildContent(session, observationId) }, context),
     syncErrors: [],

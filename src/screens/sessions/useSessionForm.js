@@ -38,6 +38,8 @@ function findConfirmationErrors({ isDateConfirmed }, { serverDate }) {
  *   `timeValidityMinutes` is how long it can be saved without a confirmation.
  * - `applyValues(values, session)` returns the session's top-level fields to store.
  * - `findErrors(values, context)` replaces the rules of `findSessionErrors`, whose context it gets.
+ * - `getBaseSession(snapshot)` returns what an update is relative to. The default, the session as
+ *   the form opened it, undoes no concurrent edit.
  * - `onSaved(sessionId)` leaves the screen.
  */
 export function useSessionForm({
@@ -52,6 +54,7 @@ export function useSessionForm({
   applyValues,
   findErrors = (values, context) =>
     findSessionErrors({ ...session, ...applyValues(values, session) }, context),
+  getBaseSession = (snapshot) => snapshot.openedSession,
   syncErrors = session?.syncErrors,
   savedMessage,
   onSaved,
@@ -61,11 +64,11 @@ export function useSessionForm({
     timeCheck: timeValidityMinutes ? createTimeCheck(new Date(), timeValidityMinutes) : null,
   }));
 
-  // An update is relative to the session as the form opened it, so it undoes no concurrent edit.
-  function buildUpdate(values, { openedSession }) {
+  function buildUpdate(values, snapshot) {
+    const baseSession = getBaseSession(snapshot);
     return {
-      session: { ...openedSession, syncErrors: session.syncErrors },
-      content: applyValues(values, openedSession),
+      session: { ...baseSession, syncErrors: session.syncErrors },
+      content: applyValues(values, baseSession),
       reason: values.reason,
     };
   }
