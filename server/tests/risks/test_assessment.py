@@ -126,6 +126,13 @@ def test_blood_loss_observed_after_the_delivery_replaces_its_total():
     assert get_triggers(**build_records("INC", fields)) == {"postpartum_haemorrhage": "600"}
 
 
+def test_amended_blood_loss_of_the_delivery_outranks_a_smaller_observed_total():
+    observation = build_observation("2027-01-02T20:00:00Z", bloodLossMl=200)
+    fields = {"bloodLossMl": 600, "observations": [observation]}
+
+    assert get_triggers(**build_records("INC", fields)) == {"postpartum_haemorrhage": "600"}
+
+
 def test_birth_interval_without_an_edd_ends_at_the_registration():
     pregnancy = {"lmp": None, "lastBirthDate": "2025-08-01"}
 

@@ -39,8 +39,14 @@ def list_readings(timeline: Timeline) -> Iterator[Reading]:
 def get_latest_measurements(timeline: Timeline) -> dict[str, Measurement]:
     """Map each field, such as `hbGdl`, to the latest reading that contains it."""
     readings = sorted(list_readings(timeline), key=lambda reading: reading.measured_at)
-    return {
+    measurements = {
         field: Measurement(value, reading)
         for reading in readings
         for field, value in reading.values.items()
     }
+    # Blood loss is a running total, and that of the birth record is edited without a time of its
+    # own. The latest total is therefore the largest.
+    if totals := [reading for reading in reversed(readings) if "bloodLossMl" in reading.values]:
+        largest = max(totals, key=lambda reading: reading.values["bloodLossMl"])
+        measurements["bloodLossMl"] = Measurement(largest.values["bloodLossMl"], largest)
+    return measurements

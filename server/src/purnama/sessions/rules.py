@@ -8,8 +8,8 @@ from purnama.errors import FieldError
 from purnama.pregnancies.queries import build_timeline
 from purnama.pregnancies.rules import (
     find_date_before_start,
-    find_end_before_anc,
     find_pnc_before_end,
+    find_sessions_after_end,
 )
 from purnama.pregnancies.timeline import Timeline
 from purnama.records.context import WriteContext
@@ -74,7 +74,7 @@ def find_delivery_violations(
     yield from find_future_dates(
         context, {delivery_field: delivered_at, placenta_field: placenta_at}
     )
-    yield from find_end_before_anc(timeline, delivery_field, delivered_at)
+    yield from find_sessions_after_end(timeline, delivery_field, delivered_at)
     if timeline.is_before(delivered_at, labour.date):
         yield build_violation(delivery_field, "before_admission", "must not precede date")
     end = delivered_at or timeline.end
