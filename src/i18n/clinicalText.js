@@ -144,3 +144,9 @@ export function formatPrompt({ code, dayCount }) {
 export function getKsprItemLabel({ code }) {
   return getRiskFactor(code) ? getRiskLabel(code) : t(`clinical.kspr.items.${code}`);
 }
+
+/** Joins the recorded `fields` of `values`, without labels: "Spontan · Rumah sakit". */
+export function joinFieldValues(fields, values) {
+  const recordedFields = fields.filter((field) => values[field] != null);
+  return joinParts(...recordedFields.map((field) => formatFieldValue(field, values[field])));
+}

@@ -10,6 +10,7 @@ import {
   joinParts,
 } from './format';
 import { t } from './index';
+import { formatNewborn, formatNewbornTitle } from './newbornText';
 
 export function getTrendTitle({ code }) {
   return t(`progress.trends.titles.${code}`);
@@ -114,17 +115,6 @@ export function formatKfWindow({ startsOn, endsOn }) {
   return [startsOn, endsOn].map((date) => formatShortDate(date).replace(' ', '\u00a0')).join(' – ');
 }
 
-function formatNewborn({ status, sex, weightG, apgar1, apgar5 }) {
-  return (
-    joinParts(
-      status === 'stillborn' && formatFieldValue('status', status),
-      sex && formatFieldValue('sex', sex),
-      weightG && formatFieldValue('weightG', weightG),
-      (apgar1 ?? apgar5) != null && `APGAR ${apgar1 ?? '–'}/${apgar5 ?? '–'}`,
-    ) || formatFieldValue('status', status)
-  );
-}
-
 /** Returns the birth summary of a pregnancy's `end` at `gaDays` as `[{ label, value }]`. */
 export function listBirthDetails(end, gaDays) {
   const { deliveredAt, endedOn, deliveryMode, deliveryLocation, bloodLossMl, newborns } = end;
@@ -136,9 +126,7 @@ export function listBirthDetails(end, gaDays) {
       value: formatFieldValue(field, value),
     }));
   const newbornDetails = newborns.map((newborn, index) => ({
-    label: t(newborns.length > 1 ? 'progress.birth.numberedBaby' : 'progress.birth.baby', {
-      number: index + 1,
-    }),
+    label: formatNewbornTitle(index, newborns.length),
     value: formatNewborn(newborn),
   }));
   return [...details, ...newbornDetails];

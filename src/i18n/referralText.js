@@ -1,5 +1,8 @@
+import { DAY_MS, toTimestamp } from '../domain/calendarDates';
+import { listReadings } from '../domain/measurements';
 import { getPregnancyPrompt } from '../domain/pregnancyStatus';
 import { formatAlerts, formatRiskChip, formatRiskTrigger, getRiskName } from './clinicalText';
+import { formatTime } from './format';
 import { t } from './index';
 
 /** "Anemia: Hb 10,2 g/dL", unmasked. */
@@ -24,4 +27,12 @@ export function formatReferralReason(assessment) {
     (risk) => risk.severity === 'red' && !risk.isSensitive && !isCoveredByAlert(risk),
   );
   return [...formatAlerts(alerts), ...redRisks.map(formatRisk), ...eddLines].join('\n');
+}
+
+/** Returns one line for each labour observation of the last 24 hours that has `drugsGiven`. */
+export function formatRecentDrugs({ sessions }, now) {
+  return listReadings(sessions)
+    .filter(({ values, timestamp }) => values.drugsGiven && toTimestamp(now) - timestamp < DAY_MS)
+    .map(({ values, measuredAt }) => `${values.drugsGiven} (${formatTime(measuredAt)})`)
+    .join('\n');
 }

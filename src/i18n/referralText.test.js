@@ -1,12 +1,14 @@
 import {
   buildClock,
   buildEpisode,
+  buildInstant,
+  buildLabour,
   buildManualRisk,
   buildSession,
 } from '../../dev/testing/recordBuilders';
 import { assessEpisode } from '../domain/assessPregnancy';
 import { setLanguage } from './index';
-import { formatReferralReason } from './referralText';
+import { formatRecentDrugs, formatReferralReason } from './referralText';
 
 function getReason(fields, factorCodes = [], pregnancy = {}) {
   setLanguage('en');
@@ -31,4 +33,13 @@ test('the reason omits an amber factor', () => {
 
 test('the reason states the days past the EDD', () => {
   expect(getReason({}, [], { eddOverride: '2027-01-01' })).toBe('8 days past the EDD');
+});
+
+test.each([
+  ['08:59', /^Oxytocin 10 IU \(\d\d.00\)$/],
+  ['09:00', /^$/],
+])('at %s the treatment for a drug of 09:00 yesterday matches %s', (time, expected) => {
+  const sessions = [buildLabour({ '09:00': { drugsGiven: 'Oxytocin 10 IU' } })];
+
+  expect(formatRecentDrugs({ sessions }, buildInstant(time, '2027-01-10'))).toMatch(expected);
 });

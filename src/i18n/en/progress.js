@@ -131,7 +131,7 @@ export const progress = {
     openSession: '%{title}: open the session of %{time}',
     chooseSession: '%{title}: choose among %{sessionCount} sessions from %{time}',
   },
-  birth: { title: 'Birth', baby: 'Baby', numberedBaby: 'Baby %{number}' },
+  birth: { title: 'Birth' },
   kf: { title: 'Postnatal visits', doneOn: 'Seen %{date}', plannedOn: 'Planned for %{date}' },
   referral: {
     title: 'Referral',

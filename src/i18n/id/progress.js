@@ -131,7 +131,7 @@ export const progress = {
     openSession: '%{title}: buka pemeriksaan %{time}',
     chooseSession: '%{title}: pilih dari %{sessionCount} pemeriksaan sejak %{time}',
   },
-  birth: { title: 'Persalinan', baby: 'Bayi', numberedBaby: 'Bayi %{number}' },
+  birth: { title: 'Persalinan' },
   kf: { title: 'Kunjungan nifas', doneOn: 'Diperiksa %{date}', plannedOn: 'Terjadwal %{date}' },
   referral: {
     title: 'Rujukan',

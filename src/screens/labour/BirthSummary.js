@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import { formatNewborn } from './labourText';
+import { formatNewborn } from '../../i18n/newbornText';
 
 /** A birth in the sessions list: `title`, then a line for each of `newborns`. */
 export function BirthSummary({ title, newborns = [] }) {

@@ -1,10 +1,10 @@
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { t } from '../../i18n';
+import { formatNewbornTitle } from '../../i18n/newbornText';
 import { FieldRows } from '../sessions/FieldRows';
 import { useSessionFindings } from '../sessions/useSessionFindings';
 import { BirthSummary } from './BirthSummary';
-import { formatNewbornTitle } from './labourText';
 
 const FIELDS = ['deliveredAt', 'deliveryMode', 'placentaDeliveredAt', 'bloodLossMl'];
 

@@ -166,7 +166,7 @@ test('a restored draft of a birth removal also removes the placenta recorded mea
   await chooseMenuAction('Remove birth record');
   await pressButton('Remove birth record');
 
-  expect(getStoredLabour().fields).toEqual({});
+  expect(getStoredLabour().fields).toEqual(buildLabour().fields);
 });
 
 test('"Delivered now" pressed twice before a render stores one entry', async () => {

@@ -1,10 +1,9 @@
 import { AppText } from '../../components/AppText';
 import { t } from '../../i18n';
-import { formatFieldValue, formatMeasurement } from '../../i18n/clinicalText';
+import { formatFieldValue, formatMeasurement, joinFieldValues } from '../../i18n/clinicalText';
 import { joinParts } from '../../i18n/format';
 import { BirthSummary } from './BirthSummary';
 import { getKnownStage } from './labourState';
-import { joinFieldValues } from './labourText';
 import { LatestValues } from './LatestValues';
 import { useLabourFindings } from './useLabourFindings';
 

@@ -7,11 +7,11 @@ import { Card } from '../../components/Card';
 import { FieldRow, FormContext } from '../../components/form/Field';
 import { t } from '../../i18n';
 import { getShortFieldLabel } from '../../i18n/clinicalText';
+import { formatNewborn, formatNewbornTitle } from '../../i18n/newbornText';
 import { requestConfirmation } from '../../store/feedbackStore';
 import { ChoiceField } from '../sessions/form/ChoiceField';
 import { MeasurementField } from '../sessions/form/MeasurementField';
 import { ReadingProvider } from '../sessions/form/ReadingProvider';
-import { formatNewborn, formatNewbornTitle } from './labourText';
 
 // The form fills an undefined value from its defaults, which may hold a removed newborn's.
 const EMPTY_NEWBORN = { status: 'live', sex: null, weightG: null, apgar1: null, apgar5: null };

@@ -14,7 +14,7 @@ import { t } from '../../i18n';
 import { formatShortDate, formatTime, joinParts } from '../../i18n/format';
 import { useClockStore } from '../../store/clockStore';
 import { FindingChips } from '../sessions/FindingChips';
-import { listObservationTexts } from './labourText';
+import { listObservationTexts } from './observationText';
 
 function ObservationRow({ observation, session, episode, onSelect }) {
   const today = useClockStore((clock) => clock.today);

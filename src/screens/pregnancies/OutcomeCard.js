@@ -5,10 +5,9 @@ import { Card } from '../../components/Card';
 import { Chip, SyncChip } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { t } from '../../i18n';
-import { formatMeasurement } from '../../i18n/clinicalText';
+import { formatMeasurement, joinFieldValues } from '../../i18n/clinicalText';
 import { formatDate } from '../../i18n/format';
 import { BirthSummary } from '../labour/BirthSummary';
-import { joinFieldValues } from '../labour/labourText';
 
 /** The recorded outcome among the sessions. It opens the outcome's form. */
 export function OutcomeCard({ pregnancy }) {

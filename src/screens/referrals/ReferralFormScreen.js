@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { zReferralContent } from '../../api/generated/schemas';
@@ -9,18 +10,26 @@ import { useField } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { toClinicalTime } from '../../domain/calendarDates';
 import { findReferralErrors } from '../../domain/validation/referralRules';
 import { findIntroducedErrors } from '../../domain/validation/ruleErrors';
+import {
+  createTimeCheck,
+  findStaleTimeErrors,
+  TIME_VALIDITY_MINUTES,
+} from '../../domain/validation/timeCheck';
 import { useAssessment } from '../../hooks/useAssessment';
 import { useEpisode } from '../../hooks/useEpisodes';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { t } from '../../i18n';
 import { getFieldLabel } from '../../i18n/clinicalText';
-import { formatReferralReason } from '../../i18n/referralText';
+import { formatRecentDrugs, formatReferralReason } from '../../i18n/referralText';
 import { getPlatform } from '../../services/platform';
 import { readClock } from '../../store/clockStore';
 import { showSnackbar } from '../../store/feedbackStore';
 import { saveChanges } from '../../store/recordsStore';
+import { readValidationClock } from '../../store/sessionChanges';
+import { ClinicalTimeField } from '../sessions/form/ClinicalTimeField';
 import { DestinationField } from './DestinationField';
 
 function getInitialValues({
@@ -44,6 +53,20 @@ function ReferralForm({ episode, referral, initialReason }) {
   const navigation = useNavigation();
   const assessment = useAssessment(episode);
   const pregnancyId = episode.pregnancy.id;
+
+  function createDefaultValues() {
+    if (referral) return getInitialValues(referral);
+    const { now } = readClock();
+    return {
+      referredAt: toClinicalTime(now),
+      timeCheck: createTimeCheck(now, TIME_VALIDITY_MINUTES.session),
+      reason: initialReason || formatReferralReason(assessment) || null,
+      treatment: formatRecentDrugs(episode, now) || null,
+      isRefused: false,
+    };
+  }
+
+  const [defaultValues] = useState(createDefaultValues);
   const form = useRecordForm({
     draftKey: `referral:${referral?.id ?? pregnancyId}`,
     createSnapshot: () =>
@@ -51,21 +74,18 @@ function ReferralForm({ episode, referral, initialReason }) {
         ? { record: referral }
         : { recordType: 'referral', id: getPlatform().crypto.createId() },
     schema: zReferralContent,
-    defaultValues: getInitialValues(
-      referral ?? {
-        referredAt: readClock().now.toISOString(),
-        reason: initialReason || formatReferralReason(assessment) || null,
-      },
-    ),
+    defaultValues,
     buildContent: (values) => ({
       ...values,
       pregnancyId,
       returnedAt: values.isRefused ? null : values.returnedAt,
     }),
-    findErrors: (content, { record }) =>
-      findIntroducedErrors(content, record, (candidate) =>
-        findReferralErrors(candidate, readClock()),
+    findErrors: (content, { record }) => [
+      ...findIntroducedErrors(content, record, (candidate) =>
+        findReferralErrors(candidate, readValidationClock()),
       ),
+      ...findStaleTimeErrors(content, new Date()),
+    ],
     syncErrors: referral?.syncErrors,
     async onSave(content, snapshot) {
       await saveChanges([{ ...snapshot, content }]);
@@ -82,7 +102,7 @@ function ReferralForm({ episode, referral, initialReason }) {
       subtitle={episode.patient.name}
       submitLabel={t('progress.referral.save')}
     >
-      <DateTimeField name="referredAt" label={getFieldLabel('referredAt')} isCard />
+      <ClinicalTimeField name="referredAt" label={getFieldLabel('referredAt')} isCard />
       <Card>
         <DestinationField patientId={episode.patient.id} />
       </Card>

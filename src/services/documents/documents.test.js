@@ -163,3 +163,22 @@ test('the record draws the trends and the partograph', () => {
     /28 cm · in range.*<polygon.*Dilation \(cm\).*>Action<.*<circle/s,
   );
 });
+
+test.each([
+  [null, false],
+  ['Typing error', true],
+])('a labour entry with the reason %j marks the record as amended: %s', (reason, expected) => {
+  const sessions = [{ ...buildLabour(), amendments: [{ reason }] }];
+
+  expect(buildRecord({ sessions }).html.includes('(amended)')).toBe(expected);
+});
+
+test('the letter gives the total blood loss, including that observed after the birth', () => {
+  const delivery = { deliveredAt: buildInstant('08:00'), bloodLossMl: 150 };
+
+  const { html } = buildLetter({
+    sessions: [buildLabour({ '08:30': { bloodLossMl: 650 } }, delivery)],
+  });
+
+  expect(html.match(/\d+ ml/g)).toEqual(['650 ml', '650 ml']);
+});

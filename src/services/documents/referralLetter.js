@@ -1,5 +1,6 @@
 import { assessEpisode } from '../../domain/assessPregnancy';
-import { addDays, findLatest, toCalendarDate } from '../../domain/calendarDates';
+import { addDays, toCalendarDate } from '../../domain/calendarDates';
+import { findLatestConclusion } from '../../domain/consultations';
 import {
   findLatestAuscultation,
   findLatestMeasurement,
@@ -37,7 +38,7 @@ const LABOUR_FIELDS = [
   'descentFifths',
   'membranes',
 ];
-const POSTNATAL_FIELDS = ['uterineTone', 'bloodLossMl', 'lochia', 'involution'];
+const POSTNATAL_FIELDS = ['uterineTone', 'lochia', 'involution'];
 
 /** The sizes to try, with the lines of variable content and the characters a line that fit A4. */
 const FONT_SIZES = [
@@ -56,10 +57,7 @@ function findFinding(readings, field) {
 }
 
 function findCtgFinding({ ctgConclusions, end }) {
-  const latest = findLatest(
-    ctgConclusions.filter(({ isWithdrawn }) => !isWithdrawn),
-    'recordedAt',
-  );
+  const latest = findLatestConclusion({ ctgConclusions });
   return (
     latest &&
     !end && { field: 'conclusion', value: latest.conclusion, measuredAt: latest.recordedAt }

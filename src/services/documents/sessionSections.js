@@ -45,7 +45,9 @@ function renderFindingsTable(columns, rows, hiddenFields = []) {
 }
 
 function listRemarks({ notes, amendments }) {
-  return [formatFindings({ notes }), amendments?.length > 0 && t('documents.record.amended')];
+  // An entry that is appended to a labour has no reason and corrects nothing.
+  const isAmended = amendments.some(({ reason }) => reason);
+  return [formatFindings({ notes }), isAmended && t('documents.record.amended')];
 }
 
 function createSessionRow(session, timeZone, gaDays = null) {

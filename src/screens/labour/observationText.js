@@ -1,6 +1,5 @@
 import { t } from '../../i18n';
 import { formatFieldValue, formatMeasurement, getFieldLabel } from '../../i18n/clinicalText';
-import { joinParts } from '../../i18n/format';
 import { listRecordedFields } from '../sessions/FieldRows';
 import { getDisplayValue } from '../sessions/ReadingStats';
 
@@ -38,24 +37,4 @@ export function listObservationTexts(observation) {
   return listRecordedFields(OBSERVATION_FIELDS, observation)
     .map((field) => formatObservationValue(field, getDisplayValue(observation, field)))
     .filter(Boolean);
-}
-
-/** Joins the recorded `fields` of `values`, without labels: "Spontan · Rumah sakit". */
-export function joinFieldValues(fields, values) {
-  const recordedFields = listRecordedFields(fields, values);
-  return joinParts(...recordedFields.map((field) => formatFieldValue(field, values[field])));
-}
-
-/** "Bayi", or "Bayi 2" among several. */
-export function formatNewbornTitle(index, newbornCount) {
-  if (newbornCount === 1) return t('labour.newborn.single');
-  return t('labour.newborn.numbered', { number: index + 1 });
-}
-
-/** "Lahir hidup · Perempuan · 3200 g · APGAR 8/9" */
-export function formatNewborn(newborn) {
-  const { apgar1, apgar5 } = newborn;
-  const hasApgar = apgar1 != null || apgar5 != null;
-  const apgar = `APGAR ${formatFieldValue('apgar1', apgar1)}/${formatFieldValue('apgar5', apgar5)}`;
-  return joinParts(joinFieldValues(['status', 'sex', 'weightG'], newborn), hasApgar && apgar);
 }
