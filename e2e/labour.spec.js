@@ -1,4 +1,10 @@
-import { answerDialog, chooseMenuAction, findText, pressButton } from './support/controls';
+import {
+  answerDialog,
+  chooseMenuAction,
+  findText,
+  pickDateTime,
+  pressButton,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openLabour, recordObservation, seedLabour, seedObservation } from './support/labour';
 import { fetchRecords } from './support/records';
@@ -47,6 +53,17 @@ test('an observation that the server rejects is corrected without a reason', asy
   await expect
     .poll(() => fetchLabourFields(midwife))
     .toMatchObject({ observations: [{ dilationCm: 7 }, { dilationCm: 8 }] });
+});
+
+test('a placenta time that is picked in the minute of the birth is stored', async ({
+  page,
+  midwife,
+}) => {
+  await pressButton(page, 'Record birth');
+  await pickDateTime(page, 'Time of placenta', new Date());
+  await submitForm(page, 'Save birth');
+
+  await expect.poll(() => fetchLabourFields(midwife)).toHaveProperty('placentaDeliveredAt');
 });
 
 test('ending a labour as referred leads to the referral form', async ({ page, midwife }) => {
