@@ -19,6 +19,7 @@ from sqlalchemy.orm import DeclarativeBase
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 CELERY_KEY = "celery"
+POOL_SIZE = 15
 ENGINE_OPTIONS: dict[str, Any] = {
     "pool_pre_ping": True,
     # Keeps patient data out of exception messages.
@@ -48,7 +49,9 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(build_driver_url(database_url), **ENGINE_OPTIONS)
+    url = build_driver_url(database_url)
+    # An overflow connection is closed after use, so each burst of requests would reconnect.
+    return create_async_engine(url, pool_size=POOL_SIZE, max_overflow=0, **ENGINE_OPTIONS)
 
 
 def create_sync_engine(database_url: str) -> Engine:

@@ -5,7 +5,7 @@ import re
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.audit.service import record_audit_event
@@ -18,7 +18,21 @@ from purnama.sync.models import SyncEpoch
 
 # About 100 kB compressed, which a 2G connection transfers within the app's 20 s timeout.
 PAGE_SIZE = 1000
-SELECT_JSON = select(Record.revision, build_json_expression().label("json"))
+
+# These statements are built once, because every phone polls each minute.
+IS_AFTER_CURSOR = and_(
+    Record.facility_id == bindparam("facility_id"), Record.revision > bindparam("revision")
+)
+SELECT_STATE = select(select(SyncEpoch.id).scalar_subquery(), Facility.last_revision).where(
+    Facility.id == bindparam("facility_id")
+)
+SELECT_PAGE = (
+    select(Record.revision, build_json_expression().label("json"))
+    .where(IS_AFTER_CURSOR)
+    .order_by(Record.revision)
+    .limit(bindparam("page_size"))
+)
+SELECT_REMAINING_COUNT = select(func.count()).where(IS_AFTER_CURSOR)
 
 
 def parse_cursor(cursor: str, epoch: UUID, last_revision: int) -> int | None:
@@ -32,22 +46,20 @@ def parse_cursor(cursor: str, epoch: UUID, last_revision: int) -> int | None:
 
 async def load_page(db: AsyncSession, user: User, cursor: str) -> str:
     """Return the JSON text of a `DownloadResponse`."""
-    state_query = select(select(SyncEpoch.id).scalar_subquery(), Facility.last_revision)
-    state = await db.execute(state_query.where(Facility.id == user.facility_id))
-    epoch, last_revision = state.one()
+    scope = {"facility_id": user.facility_id}
+    epoch, last_revision = (await db.execute(SELECT_STATE, scope)).one()
     cursor_revision = parse_cursor(cursor, epoch, last_revision) if cursor else 0
     revision = cursor_revision or 0
 
-    is_in_facility = Record.facility_id == user.facility_id
-    query = SELECT_JSON.where(is_in_facility, Record.revision > revision)
-    records = (await db.execute(query.order_by(Record.revision).limit(PAGE_SIZE))).all()
+    parameters = {**scope, "revision": revision, "page_size": PAGE_SIZE}
+    records = (await db.execute(SELECT_PAGE, parameters)).all()
     if records:
         revision = records[-1].revision
         record_audit_event(db, "sync.download", user)
     remaining_count = 0
     if len(records) == PAGE_SIZE:
-        count_query = select(func.count()).where(is_in_facility, Record.revision > revision)
-        remaining_count = (await db.scalars(count_query)).one()
+        counts = await db.scalars(SELECT_REMAINING_COUNT, {**scope, "revision": revision})
+        remaining_count = counts.one()
     page = {
         "cursor": f"{epoch.hex}.{revision}",
         "hasMore": remaining_count > 0,
