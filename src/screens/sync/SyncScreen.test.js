@@ -111,6 +111,19 @@ describe('a rejection', () => {
     expect(screen.queryByText(/HIV/)).toBeNull();
   });
 
+  test('of a labour lists the later saves that a discard would remove', async () => {
+    const { fields } = buildLabour({ '08:00': { dilationCm: 4 }, '08:30': { fhrBpm: 140 } });
+    const failure = buildRejection('fields.observations', 'dilation_decreased');
+    await saveChanges([{ record: labour, content: { fields } }]);
+    await failLastOperation(failure);
+    const content = { fields: { ...fields, deliveredAt: buildInstant('09:00') } };
+    await openWithFailure({ record: getRecord(labour.id), content }, failure);
+
+    await pressButton('Discard');
+
+    expect(screen.getByText(/Observations \(2\), Time of birth/)).toBeOnTheScreen();
+  });
+
   test("that is discarded restores the server's value", async () => {
     const change = { record: patient, content: { archived: true } };
     await openWithFailure(change, buildRejection('archived', 'owner_only'));

@@ -2,11 +2,17 @@ import { t } from '../../i18n';
 import { requestConfirmation } from '../../store/feedbackStore';
 import { runWithFeedback } from '../../store/saveWithFeedback';
 import { discardItem, listRecordsToDiscard } from '../../store/syncStore';
-import { formatRecordName } from './syncText';
+import { formatChangedFields, formatRecordName } from './syncText';
 
-/** Names every record that the discard removes, and discards `item` once she confirms. */
+/** A rejected update includes every later save of its record, so its fields are listed too. */
+function listDiscardedNames(item) {
+  if (item.action !== 'update') return listRecordsToDiscard(item.id).map(formatRecordName);
+  return [`${formatRecordName(item)}: ${formatChangedFields(item.changedFields)}`];
+}
+
+/** Names everything that the discard removes, and discards `item` once she confirms. */
 export async function confirmDiscard(item) {
-  const names = listRecordsToDiscard(item.id).map((record) => `• ${formatRecordName(record)}`);
+  const names = listDiscardedNames(item).map((name) => `• ${name}`);
   const isConfirmed = await requestConfirmation({
     title: t('sync.discard.question'),
     message: [t('sync.discard.message'), ...names].join('\n'),

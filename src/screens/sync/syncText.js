@@ -1,5 +1,5 @@
 import { getRecord } from '../../store/recordsStore';
-import { formatRiskChip, formatFieldValue } from '../../i18n/clinicalText';
+import { getFieldLabel, formatRiskChip, formatFieldValue } from '../../i18n/clinicalText';
 import { t } from '../../i18n';
 import {
   formatPhoneNumber,
@@ -25,6 +25,15 @@ function formatRecordDetail({ code, date, dueAt, referredAt }) {
 export function formatRecordName({ recordType, record }) {
   const name = t(`sync.recordTypes.${recordType}`, { type: record?.type ?? '' }).trim();
   return joinParts(name, record && formatRecordDetail(record));
+}
+
+/** "Observasi (3), Waktu lahir" */
+export function formatChangedFields(fieldPaths) {
+  const labels = fieldPaths.map((fieldPath) => getFieldLabel(getFieldName(fieldPath)));
+  return Array.from(new Set(labels), (label) => {
+    const count = labels.filter((other) => other === label).length;
+    return count > 1 ? `${label} (${count})` : label;
+  }).join(', ');
 }
 
 /** Formats one side of a conflict in the field `name`. */

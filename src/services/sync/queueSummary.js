@@ -26,6 +26,7 @@ function describeFailure(replica, item) {
     kind: isDuplicate(item) ? 'duplicate' : failure.status,
     action: getAction(operation),
     patient: replica.getRecord(item.patientId) ?? null,
+    changedFields: operation.payload.changes?.map(({ field }) => field) ?? [],
     errors: failure.errors ?? [],
     conflicts: failure.conflicts ? listConflicts(item) : [],
     existingRecord: replica.getRecord(failure.existingId) ?? null,
