@@ -76,6 +76,7 @@ export const sync = {
     existing: 'Already at the facility',
     differs: 'differs',
     notDownloaded: 'The other record is not on this phone yet. Sync, then compare again.',
+    irreversible: 'Joined records cannot be separated again.',
     merged: 'Records joined',
     summaries: {
       patient: 'Your facility already has a patient with this NIK.',

@@ -66,6 +66,7 @@ export const sync = {
     existing: 'Sudah ada di faskes',
     differs: 'berbeda',
     notDownloaded: 'Catatan pembanding belum ada di HP ini. Sinkronkan, lalu bandingkan lagi.',
+    irreversible: 'Catatan yang digabung tidak bisa dipisah lagi.',
     merged: 'Catatan digabung',
     summaries: {
       patient: 'NIK ini sudah terdaftar di faskes Anda.',

@@ -1,3 +1,4 @@
+import { confirmIdentity } from '../patients/confirmIdentity';
 import { getDuplicateCorrection } from './correctionRoutes';
 import { withAttentionItem } from './withAttentionItem';
 import { AppText } from '../../components/AppText';
@@ -48,6 +49,10 @@ function Duplicate({ item, navigation }) {
   const { record, existingRecord, recordType } = item;
 
   async function handleMerge() {
+    const isConfirmed =
+      recordType !== 'patient' ||
+      (await confirmIdentity(existingRecord, record, t('sync.duplicate.irreversible')));
+    if (!isConfirmed) return;
     const isSaved = await runWithFeedback(
       () => confirmDuplicate(item.id),
       t('sync.duplicate.merged'),

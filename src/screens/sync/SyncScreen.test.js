@@ -166,6 +166,16 @@ describe('a duplicate', () => {
     expect(navigationRef.getCurrentRoute().params.sessionId).toBe(id);
   });
 
+  test('patient with another name is not joined when she declines the confirmation', async () => {
+    const { id } = await openDuplicate(patient, { name: 'Dewi Lestari' });
+    await pressButton('Compare');
+    await pressButton('Same woman, join');
+
+    await pressButton('Check NIK');
+
+    expect(getRecord(id)).toMatchObject({ id, needsAttention: true });
+  });
+
   test('pregnancy says to send it again once the other one is closed', async () => {
     await openDuplicate(pregnancy, { registeredOn: '2027-01-09' });
 

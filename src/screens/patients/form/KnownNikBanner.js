@@ -1,6 +1,5 @@
+import { confirmIdentity } from '../confirmIdentity';
 import { useFormValues } from './useFormValues';
-import { requestConfirmation } from '../../../store/feedbackStore';
-import { joinParts, formatDate } from '../../../i18n/format';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 
@@ -22,29 +21,6 @@ function getMessageKey(episode) {
   return episode.pregnancy.closedOn ? 'checkDigits' : 'ongoing';
 }
 
-function formatIdentity(titleKey, { name, dob, husbandName, address }) {
-  const details = joinParts(
-    dob && t('patients.form.knownNik.bornOn', { date: formatDate(dob) }),
-    husbandName && t('patients.form.knownNik.husband', { name: husbandName }),
-    address,
-  );
-  return `${t(`patients.form.knownNik.${titleKey}`)}: ${name ?? ''}\n${details}`;
-}
-
-/** A mistyped NIK would add this pregnancy to the record of another woman. */
-function confirmIdentity(patient, typedValues) {
-  return requestConfirmation({
-    title: t('patients.form.knownNik.question'),
-    message: [
-      formatIdentity('stored', patient),
-      formatIdentity('typed', typedValues),
-      t('patients.form.knownNik.consequence'),
-    ].join('\n\n'),
-    confirmLabel: t('patients.form.knownNik.confirm'),
-    cancelLabel: t('patients.form.knownNik.cancel'),
-  });
-}
-
 /** Leads from a NIK that `patient` already has to her record, or to her next pregnancy. */
 export function KnownNikBanner({ patient, mode }) {
   const navigation = useNavigation();
@@ -53,7 +29,8 @@ export function KnownNikBanner({ patient, mode }) {
   const isDifferent = isIdentityDifferent(patient, useFormValues(['name', 'dob']));
 
   async function handleNextPregnancy() {
-    if (isDifferent && !(await confirmIdentity(patient, getValues()))) return;
+    const consequence = t('patients.form.knownNik.consequence');
+    if (!(await confirmIdentity(patient, getValues(), consequence))) return;
     const { draftKey, defaultValues, createSnapshot } = createNextPregnancyMode(patient, episode);
     const route = { name: 'PatientForm', params: { patientId: patient.id } };
     const values = mergeTypedValues(defaultValues, getValues());
