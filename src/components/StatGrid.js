@@ -1,13 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-function renderCell({ label, value, tone, onPress }) {
+function StatCell({ stat: { label, value, tone, onPress }, isHalfWidth, onLayout }) {
   const Cell = onPress ? Touchable : View;
   return (
-    <Cell key={label} accessible onPress={onPress} style={styles.cell}>
+    <Cell
+      accessible
+      onPress={onPress}
+      onLayout={onLayout}
+      style={[styles.cell, isHalfWidth && styles.halfWidth]}
+    >
       <View style={styles.separator} />
       <AppText variant="measurement" tone={tone} isCentered>
         {value ?? '–'}
@@ -24,11 +30,24 @@ function renderCell({ label, value, tone, onPress }) {
  * Four cells that do not fit in one row form two rows of two.
  */
 export function StatGrid({ stats }) {
-  if (stats.length !== 4) return <View style={styles.grid}>{stats.map(renderCell)}</View>;
+  const windowWidth = useWindowDimensions().width;
+  const [wrappedAtWidth, setWrappedAtWidth] = useState(null);
+
+  // Nested rows of two would always wrap, as Yoga gives a row with growing cells the full width.
+  function handleCellLayout(event) {
+    if (stats.length === 4 && event.nativeEvent.layout.y > 0) setWrappedAtWidth(windowWidth);
+  }
+
   return (
     <View style={styles.grid}>
-      <View style={styles.pair}>{stats.slice(0, 2).map(renderCell)}</View>
-      <View style={styles.pair}>{stats.slice(2).map(renderCell)}</View>
+      {stats.map((stat) => (
+        <StatCell
+          key={stat.label}
+          stat={stat}
+          isHalfWidth={wrappedAtWidth === windowWidth}
+          onLayout={handleCellLayout}
+        />
+      ))}
     </View>
   );
 }
@@ -41,7 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     backgroundColor: COLORS.inset,
   },
-  pair: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row' },
   cell: {
     flexGrow: 1,
     flexShrink: 1,
@@ -50,6 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
+  halfWidth: { flexBasis: '40%' },
   // The separator of a row's first cell lies outside the grid and is clipped.
   separator: {
     position: 'absolute',
