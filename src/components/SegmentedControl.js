@@ -5,8 +5,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** `options` are `{ value, label, icon }`. */
-export function SegmentedControl({ options, value, onChange }) {
+/**
+ * `options` are `{ value, label, icon }`. With `isCompact` it is as wide as its labels; otherwise
+ * Yoga gives it the full width, also beside other content.
+ */
+export function SegmentedControl({ options, value, onChange, isCompact }) {
   return (
     <View role="tablist" style={styles.control}>
       {options.map((option) => {
@@ -18,7 +21,7 @@ export function SegmentedControl({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.growing]}
           >
             <View
               style={[styles.segment, !option.icon && styles.padded, isSelected && styles.selected]}
@@ -37,9 +40,10 @@ export function SegmentedControl({ options, value, onChange }) {
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: RADII.button, backgroundColor: COLORS.surface },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, padding: SPACING.xs },
+  target: { flexShrink: 1, padding: SPACING.xs },
+  growing: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: SIZES.touchTarget - 2 * SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -20,7 +20,7 @@ import { useVisitActions } from './useVisitActions';
 
 function ViewSwitch({ view, onChange }) {
   const options = ['day', 'week'].map((value) => ({ value, label: t(`schedule.views.${value}`) }));
-  return <SegmentedControl options={options} value={view} onChange={onChange} />;
+  return <SegmentedControl isCompact options={options} value={view} onChange={onChange} />;
 }
 
 /**

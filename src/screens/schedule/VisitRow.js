@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   time: { fontVariant: ['tabular-nums'] },
   content: { flex: 1, columnGap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
+  // Yoga ignores the flexBasis of a row's only child that can both grow and shrink.
+  text: { flexGrow: 1, flexBasis: 144, maxWidth: '100%' },
   chips: { maxWidth: '100%' },
 });
