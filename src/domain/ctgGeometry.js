@@ -11,7 +11,7 @@ const TOCO_TICKS = [0, 50, MAX_TOCO];
 const TOCO_BOX_COUNT = 2.5;
 const TOP_MARGIN = 8;
 const PANEL_GAP = 32;
-const TIME_AXIS_HEIGHT = 24;
+const TIME_AXIS_HEIGHT = 28;
 const MIN_BOX_SIZE = 18;
 const MAX_BOX_SIZE = 56;
 /** Tiles that are drawn beyond each edge of the viewport, so that scrolling shows no blank. */

@@ -55,10 +55,11 @@ export const common = {
     message: 'Catatan ini belum ada di HP ini. Mungkin masih diunduh.',
   },
   storedData: {
-    offline: 'Tidak ada sinyal. Ini data terakhir yang tersimpan di HP.',
+    offline: 'Tidak ada internet. Ini data terakhir yang tersimpan di HP.',
     failed: 'Gagal memperbarui. Ini data terakhir yang tersimpan di HP.',
-    missingTitle: 'Tidak ada sinyal',
-    missingMessage: 'Data ini belum tersimpan di HP dan akan dimuat setelah ada sinyal.',
+    // Not "sinyal", which on a CTG screen means the FHR signal.
+    missingTitle: 'Tidak ada internet',
+    missingMessage: 'Data ini belum tersimpan di HP dan akan dimuat setelah ada internet.',
   },
   unavailable: { title: 'Tidak tersedia', message: 'Anda tidak lagi punya akses ke data ini.' },
   missingServer: {
