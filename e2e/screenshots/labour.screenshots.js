@@ -77,13 +77,14 @@ test('active labour', async ({ page, context, midwife, captureScreen }) => {
 
 test('expired draft time', async ({ page, midwife, captureScreen }) => {
   await seedLabour(midwife, { patient, observations });
+  await page.clock.install();
   await signIn(page, midwife);
   await openLabour(page, patient.name);
   await pressButton(page, t('labour.observation.add'));
   await fillMeasurements(page, { fhrBpm: 140 });
   await pressButton(page, t('common.back'));
 
-  await page.clock.setSystemTime(getInstantMinutesAgo(-11));
+  await page.clock.fastForward('12:00');
   await pressButton(page, t('labour.observation.add'));
   await pressButton(page, t('labour.observation.save'));
   await captureScreen('labour-expired-time');

@@ -13,5 +13,7 @@ export function formatNewborn(newborn) {
   const { apgar1, apgar5 } = newborn;
   const hasApgar = apgar1 != null || apgar5 != null;
   const apgar = `APGAR ${formatFieldValue('apgar1', apgar1)}/${formatFieldValue('apgar5', apgar5)}`;
-  return joinParts(joinFieldValues(['status', 'sex', 'weightG'], newborn), hasApgar && apgar);
+  const text = joinParts(joinFieldValues(['status', 'sex', 'weightG'], newborn), hasApgar && apgar);
+  // No-break spaces keep a value on one line with its name and unit.
+  return text.replace('APGAR ', 'APGAR\u00a0').replace(/ g\b/, '\u00a0g');
 }

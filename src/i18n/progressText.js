@@ -115,7 +115,7 @@ export function formatKfWindow({ startsOn, endsOn }) {
   return [startsOn, endsOn].map((date) => formatShortDate(date).replace(' ', '\u00a0')).join(' – ');
 }
 
-/** Returns the birth summary of a pregnancy's `end` at `gaDays` as `[{ label, value }]`. */
+/** Returns the birth summary of a pregnancy's `end` at `gaDays` as `[{ label, value, isWide }]`. */
 export function listBirthDetails(end, gaDays) {
   const { deliveredAt, endedOn, deliveryMode, deliveryLocation, bloodLossMl, newborns } = end;
   const time = deliveredAt ? { deliveredAt } : { date: endedOn };
@@ -128,6 +128,7 @@ export function listBirthDetails(end, gaDays) {
   const newbornDetails = newborns.map((newborn, index) => ({
     label: formatNewbornTitle(index, newborns.length),
     value: formatNewborn(newborn),
+    isWide: true,
   }));
   return [...details, ...newbornDetails];
 }

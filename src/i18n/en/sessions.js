@@ -81,7 +81,7 @@ export const sessions = {
     confirm: 'The date above is correct',
   },
   staleTime: {
-    title: 'Is the time above still right?',
+    title: 'Is %{time} still right?',
     message: 'You started this form a while ago.',
     keep: 'Keep it',
     useNow: 'Change to now',
@@ -150,6 +150,6 @@ export const sessions = {
   archived: { title: 'This patient is archived', message: 'Restore her to record a session.' },
   errors: {
     date_not_confirmed: 'Check the date above, then confirm it.',
-    stale_time: 'Keep or change the time at the top, then save.',
+    stale_time: 'Keep or change the time, then save.',
   },
 };

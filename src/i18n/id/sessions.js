@@ -81,7 +81,7 @@ export const sessions = {
     confirm: 'Tanggal di atas sudah benar',
   },
   staleTime: {
-    title: 'Waktu di atas masih benar?',
+    title: 'Waktu %{time} masih benar?',
     message: 'Formulir ini sudah lama dibuka.',
     keep: 'Masih benar',
     useNow: 'Ubah ke sekarang',
@@ -153,6 +153,6 @@ export const sessions = {
   },
   errors: {
     date_not_confirmed: 'Periksa tanggal di atas, lalu centang.',
-    stale_time: 'Pastikan dahulu waktu di atas, lalu simpan.',
+    stale_time: 'Pastikan waktunya, lalu simpan.',
   },
 };

@@ -6,7 +6,7 @@ import { formatTrendFinding } from '../../i18n/progressText';
 import { getVerdictTone } from '../../services/charts/trendPlot';
 import { PromptBanner } from '../patients/detail/PatientBanners';
 
-function TrendBanner({ trends, hasAlerts }) {
+function TrendBanner({ trends, assessment }) {
   const abnormalTrends = trends.filter(({ latest }) => latest?.severity);
   if (abnormalTrends.length > 0) {
     const tone = abnormalTrends.some(({ latest }) => latest.severity === 'red') ? 'red' : 'amber';
@@ -16,7 +16,9 @@ function TrendBanner({ trends, hasAlerts }) {
   const normalDates = trends
     .filter(({ latest }) => latest && getVerdictTone(latest) === 'green')
     .map(({ latest }) => latest.date);
-  if (hasAlerts || normalDates.length === 0) return null;
+  // Green would read as reassurance beside a finding that has no chart, such as urine protein.
+  if (assessment.isHighRisk || assessment.alerts.length > 0 || normalDates.length === 0)
+    return null;
   const message = t('progress.summary.measuredOn', {
     date: formatShortDate(normalDates.sort().pop()),
   });
@@ -38,12 +40,11 @@ function listDueNames({ contacts, careItems, postnatal }) {
 
 /** The conclusion of the whole screen: the latest verdicts and the care that is due. */
 export function SummaryBanners({ pregnancyId, assessment, progress }) {
-  const hasAlerts = assessment.alerts.length > 0;
   const dueNames = listDueNames(progress);
   return (
     <Column gap="xs">
       <PromptBanner pregnancyId={pregnancyId} assessment={assessment} />
-      <TrendBanner trends={(progress.postnatal ?? progress).trends} hasAlerts={hasAlerts} />
+      <TrendBanner trends={(progress.postnatal ?? progress).trends} assessment={assessment} />
       {dueNames.length > 0 && (
         <Banner icon="checklist" title={t('progress.summary.due')} message={dueNames.join(', ')} />
       )}

@@ -35,6 +35,23 @@ test('a chart gives a screen reader its values and verdicts', async () => {
   expect(screen.getByLabelText(/^Blood pressure chart.*150\/95 mmHg · high/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['negative', 1],
+  ['+2', 0],
+])(
+  'a normal BP with urine protein %s shows %i "in range" banners',
+  async (proteinuria, expectedCount) => {
+    await signInOffline({ platform: { documents: { removeFiles: jest.fn() } } });
+    const [patient, pregnancy] = buildRegistration();
+    const session = buildSessionCreate(pregnancy.id, { bpSys: 110, proteinuria });
+    await saveChanges([patient, pregnancy, session]);
+
+    await renderScreen(ProgressScreen, { params: { pregnancyId: pregnancy.id } });
+
+    expect(screen.queryAllByText('Latest values in range.')).toHaveLength(expectedCount);
+  },
+);
+
 test('a failure to make the letter shows a message', async () => {
   const documents = await renderWithReferral(ReferralDetailScreen);
   documents.sharePdf.mockRejectedValue(new Error('disk full'));

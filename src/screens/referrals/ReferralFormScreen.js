@@ -13,11 +13,7 @@ import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { toClinicalTime } from '../../domain/calendarDates';
 import { findReferralErrors } from '../../domain/validation/referralRules';
 import { findIntroducedErrors } from '../../domain/validation/ruleErrors';
-import {
-  createTimeCheck,
-  findStaleTimeErrors,
-  TIME_VALIDITY_MINUTES,
-} from '../../domain/validation/timeCheck';
+import { createTimeCheck, TIME_VALIDITY_MINUTES } from '../../domain/validation/timeCheck';
 import { useAssessment } from '../../hooks/useAssessment';
 import { useEpisode } from '../../hooks/useEpisodes';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -29,7 +25,7 @@ import { readClock } from '../../store/clockStore';
 import { showSnackbar } from '../../store/feedbackStore';
 import { saveChanges } from '../../store/recordsStore';
 import { readValidationClock } from '../../store/sessionChanges';
-import { ClinicalTimeField } from '../sessions/form/ClinicalTimeField';
+import { ClinicalTimeField, findStaleTimeErrors } from '../sessions/form/ClinicalTimeField';
 import { DestinationField } from './DestinationField';
 
 function getInitialValues({
@@ -84,7 +80,7 @@ function ReferralForm({ episode, referral, initialReason }) {
       ...findIntroducedErrors(content, record, (candidate) =>
         findReferralErrors(candidate, readValidationClock()),
       ),
-      ...findStaleTimeErrors(content, new Date()),
+      ...findStaleTimeErrors(content),
     ],
     syncErrors: referral?.syncErrors,
     async onSave(content, snapshot) {

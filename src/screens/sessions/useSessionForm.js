@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { zRecordUpdate } from '../../api/generated/schemas';
 import { toClinicalTime } from '../../domain/calendarDates';
 import { findSessionErrors } from '../../domain/validation/sessionRules';
-import { createTimeCheck, findStaleTimeErrors } from '../../domain/validation/timeCheck';
+import { createTimeCheck } from '../../domain/validation/timeCheck';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { getPlatform } from '../../services/platform';
 import { showSnackbar } from '../../store/feedbackStore';
@@ -15,6 +15,7 @@ import {
   findReasonErrors,
   readValidationClock,
 } from '../../store/sessionChanges';
+import { findStaleTimeErrors } from './form/ClinicalTimeField';
 
 /** Returns the schema of a session form with the fields `shape`. */
 export function createFormSchema(shape) {
@@ -81,7 +82,7 @@ export function useSessionForm({
     return [
       ...findErrors(values, { episode, ...clock }),
       ...formErrors,
-      ...findStaleTimeErrors(values, new Date()),
+      ...findStaleTimeErrors(values),
     ];
   }
 
