@@ -6,13 +6,20 @@ from datetime import UTC, datetime
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from purnama.auth.models import User
 from purnama.auth.revocation import reject_revoked_user
 from purnama.facilities.models import Facility
 from purnama.records.models import Record
+
+# key_share selects FOR NO KEY UPDATE, which does not block foreign key checks.
+LOCK_FACILITY = (
+    select(Facility.id, Facility.time_zone)
+    .where(Facility.id == bindparam("facility_id"))
+    .with_for_update(key_share=True)
+)
 
 
 @dataclass
@@ -44,9 +51,7 @@ async def begin_write(db: AsyncSession, author: User, facility_id: UUID | None) 
     Writers then commit in revision order, so a cursor never passes an uncommitted row, and no
     record changes between the check of a rule and the write.
     """
-    # key_share selects FOR NO KEY UPDATE, which does not block foreign key checks.
-    query = select(Facility.id, Facility.time_zone).with_for_update(key_share=True)
-    facility = (await db.execute(query.where(Facility.id == facility_id))).one()
+    facility = (await db.execute(LOCK_FACILITY, {"facility_id": facility_id})).one()
     await reject_revoked_user(db, author)
     now = datetime.now(UTC)
     return WriteContext(db, author, facility.id, ZoneInfo(facility.time_zone), now, saved_at=now)

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field, replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from purnama.errors import InvalidFieldsError, NotFoundError
 from purnama.records.content import parse_payload, parse_uuid
@@ -23,6 +23,11 @@ from purnama.sync.schemas import Operation
 
 OperationResult = dict[str, Any]
 
+SELECT_APPLIED_OPERATIONS = select(AppliedOperation.id, AppliedOperation.record_id).where(
+    AppliedOperation.facility_id == bindparam("facility_id"),
+    AppliedOperation.id == any_(bindparam("ids")),
+)
+
 
 @dataclass
 class Batch:
@@ -36,11 +41,9 @@ async def apply_operations(
 ) -> list[OperationResult]:
     """Return one result for each item of `operations`, which is unvalidated JSON."""
     documents = [item if isinstance(item, dict) else {} for item in operations]
-    query = select(AppliedOperation).where(
-        AppliedOperation.facility_id == context.facility_id,
-        AppliedOperation.id.in_([parse_uuid(document.get("id")) for document in documents]),
-    )
-    previously_applied = {row.id: row.record_id for row in await context.db.scalars(query)}
+    parameters = {"facility_id": context.facility_id, "ids": list(parse_ids(documents, "id"))}
+    rows = await context.db.execute(SELECT_APPLIED_OPERATIONS, parameters)
+    previously_applied = {row.id: row.record_id for row in rows}
     batch = Batch(context, dict(previously_applied))
     await prepare_cache(context, documents)
     results = []
@@ -62,11 +65,13 @@ async def apply_operations(
     return results
 
 
+def parse_ids(documents: list[dict[str, Any]], key: str) -> set[UUID]:
+    return set(filter(None, (parse_uuid(document.get(key)) for document in documents)))
+
+
 async def prepare_cache(context: WriteContext, documents: list[dict[str, Any]]) -> None:
-    record_ids = (parse_uuid(document.get("recordId")) for document in documents)
-    context.cache.unallocated_ids = await find_unallocated_ids(
-        context, set(filter(None, record_ids))
-    )
+    record_ids = parse_ids(documents, "recordId")
+    context.cache.unallocated_ids = await find_unallocated_ids(context, record_ids)
     await reserve_revisions(context, len(documents))
 
 
