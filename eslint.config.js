@@ -45,7 +45,10 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             { target: './src/App.js', from: './src/native' },
-            { target: ['./index.js', './src'], from: ['./dev', './e2e', './benchmarks'] },
+            {
+              target: ['./index.js', './src'],
+              from: ['./dev', './e2e', './benchmarks', './testing'],
+            },
           ],
         },
       ],
@@ -61,11 +64,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', '{benchmarks,dev,e2e,plugins,scripts}/**', '**/*.test.js'],
+    files: ['*.config.js', '{benchmarks,dev,e2e,plugins,scripts,testing}/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/*.test.js', 'dev/testing/**', 'e2e/sync/**'],
+    files: ['**/*.test.js', 'testing/**', 'e2e/sync/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

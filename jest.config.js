@@ -15,7 +15,7 @@ function buildPhoneProject(platform) {
     // Navigation and dialog animations would otherwise update state after a test has ended.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupPhoneTests.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setupPhoneTests.js'],
     testMatch: [`<rootDir>/src/@(${UI_DIRECTORIES})/**/*.test.js`, '<rootDir>/src/*.test.js'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES})`],
   };

@@ -6,9 +6,9 @@ import { authenticateAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, usePreventScreenCapture } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-import { buildRegistration } from '../dev/testing/recordChanges';
-import { pressButton, typeText } from '../dev/testing/renderScreen';
-import { buildSignInResponse } from '../dev/testing/testSignIn';
+import { buildRegistration } from '../testing/recordChanges';
+import { pressButton, typeText } from '../testing/renderScreen';
+import { buildSignInResponse } from '../testing/testSignIn';
 import '../index';
 import { nativePlatform } from './native';
 import { setAppLockEnabled } from './store/appLockStore';
@@ -17,7 +17,7 @@ import { saveChanges } from './store/recordsStore';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('expo-crypto', () => require('../dev/testing/expoCryptoMock'));
+jest.mock('expo-crypto', () => require('../testing/expoCryptoMock'));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: async () => 1,
@@ -42,7 +42,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store', () => {
-  const store = require('../dev/testing/fakeKeyValueStore').createFakeKeyValueStore();
+  const store = require('../testing/fakeKeyValueStore').createFakeKeyValueStore();
   return {
     getItemAsync: store.getItem,
     setItemAsync: store.setItem,

@@ -2,7 +2,7 @@ import { execFile, execFileSync } from 'node:child_process';
 import { randomInt, randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { waitForMessage } from '../../dev/testing/testServer';
+import { waitForMessage } from '../../testing/testServer';
 import { parsePhoneNumber } from '../../src/domain/parsing';
 import { t } from '../../src/i18n';
 import { fillFields, openTab, pressButton, pressRow } from './controls';

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { createTestAccount } from '../../dev/testing/testServer';
+import { createTestAccount } from '../../testing/testServer';
 import { setLanguage } from '../../src/i18n';
 
 /** The browser logs each refused or dropped request, which the app handles. */

@@ -1,4 +1,4 @@
-import { getInstantMinutesAgo } from '../../dev/testing/relativeDates';
+import { getInstantMinutesAgo } from '../../testing/relativeDates';
 import { randomUUID } from 'node:crypto';
 
 import { t } from '../../src/i18n';

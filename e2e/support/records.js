@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { getRelativeDate, getRelativeInstant } from '../../dev/testing/relativeDates';
+import { getRelativeDate, getRelativeInstant } from '../../testing/relativeDates';
 
 export { getRelativeDate, getRelativeInstant };
 

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import getPort from 'get-port';
 import waitOn from 'wait-on';
 
-import { startTestServer } from '../../dev/testing/testServer';
+import { startTestServer } from '../../testing/testServer';
 
 /** Playwright's global setup: serves the exported preview and starts the API with its worker. */
 export default async function startServers() {

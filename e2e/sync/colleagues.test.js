@@ -1,8 +1,8 @@
-import { getRelativeDate, getInstantHoursAgo } from '../../dev/testing/relativeDates';
+import { getRelativeDate, getInstantHoursAgo } from '../../testing/relativeDates';
 import { randomUUID } from 'node:crypto';
 
-import { buildRegistration, buildSessionCreate } from '../../dev/testing/recordChanges';
-import { waitForState } from '../../dev/testing/waitForState';
+import { buildRegistration, buildSessionCreate } from '../../testing/recordChanges';
+import { waitForState } from '../../testing/waitForState';
 import { fetchServerRecords, setUpServer, syncPhones } from './support/facility';
 
 const { startPhones } = setUpServer();

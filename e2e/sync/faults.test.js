@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { buildRegistration, buildSessionCreate } from '../../dev/testing/recordChanges';
-import { requestFaults } from '../../dev/testing/requestFaults';
-import { TestPhone } from '../../dev/testing/TestPhone';
+import { buildRegistration, buildSessionCreate } from '../../testing/recordChanges';
+import { requestFaults } from '../../testing/requestFaults';
+import { TestPhone } from '../../testing/TestPhone';
 import { buildSyncedRecord } from '../../src/services/records/visibleRecords';
 import { createColleagues, fetchServerRecords, setUpServer, syncPhones } from './support/facility';
 import { userActions } from './support/userActions';

@@ -1,4 +1,4 @@
-import { buildRegistration } from '../../dev/testing/recordChanges';
+import { buildRegistration } from '../../testing/recordChanges';
 import { fetchServerRecords, setUpServer, signInAgain, syncPhones } from './support/facility';
 
 const { startPhones } = setUpServer();

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 
-import { createTestAccount, startTestServer } from '../../dev/testing/testServer';
+import { createTestAccount, startTestServer } from '../../testing/testServer';
 import { connectRealtime } from '../../src/services/realtime';
 
 let server;

@@ -1,5 +1,5 @@
-import { buildRegistration, buildSessionCreate } from '../../dev/testing/recordChanges';
-import { startTestServer } from '../../dev/testing/testServer';
+import { buildRegistration, buildSessionCreate } from '../../testing/recordChanges';
+import { startTestServer } from '../../testing/testServer';
 import { createBackup, waitForUncommittedBatch } from './support/database';
 import { fetchServerRecords, setUpServer, signInAgain, syncPhones } from './support/facility';
 

@@ -1,6 +1,6 @@
-import { buildRegistration } from '../../dev/testing/recordChanges';
-import { requestFaults } from '../../dev/testing/requestFaults';
-import { createTestAccount } from '../../dev/testing/testServer';
+import { buildRegistration } from '../../testing/recordChanges';
+import { requestFaults } from '../../testing/requestFaults';
+import { createTestAccount } from '../../testing/testServer';
 import { fetchServerRecords, setUpServer, signInAgain } from './support/facility';
 
 const { server, startPhones } = setUpServer();

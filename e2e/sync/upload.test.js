@@ -1,6 +1,6 @@
-import { buildRegistration, buildSessionCreate } from '../../dev/testing/recordChanges';
-import { limitToUploads, requestFaults, throwHttpError } from '../../dev/testing/requestFaults';
-import { waitForState } from '../../dev/testing/waitForState';
+import { buildRegistration, buildSessionCreate } from '../../testing/recordChanges';
+import { limitToUploads, requestFaults, throwHttpError } from '../../testing/requestFaults';
+import { waitForState } from '../../testing/waitForState';
 import { fetchServerRecords, setUpServer } from './support/facility';
 
 const { startPhones } = setUpServer();

@@ -1,7 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { pressButton } from '../../dev/testing/renderScreen';
+import { pressButton } from '../../testing/renderScreen';
 import { setLanguage } from '../i18n';
 import { AppProviders } from './AppProviders';
 import { OverflowMenu } from './BottomSheet';

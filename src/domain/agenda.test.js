@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildVisit,
   MIDWIFE_ID,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { findLateItems, getWeekRange, listAgendaDays } from './agenda';
 import { buildAgendaRows } from './agendaRows';
 

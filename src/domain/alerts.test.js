@@ -7,7 +7,7 @@ import {
   buildManualRisk,
   buildReferral,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { assessPregnancy } from './assessPregnancy';
 import { addDays } from './calendarDates';
 

@@ -1,4 +1,4 @@
-import { buildInstant, buildObservation } from '../../dev/testing/recordBuilders';
+import { buildInstant, buildObservation } from '../../testing/recordBuilders';
 import { groupAmendmentChanges } from './amendmentChanges';
 
 const observation = buildObservation({ fhrBpm: 140, dilationCm: 4 });

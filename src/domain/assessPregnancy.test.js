@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import clinicalCases from '../../server/tests/data/clinical-cases.json';
 import { assessPregnancy } from './assessPregnancy';
 

@@ -4,7 +4,7 @@ import {
   buildEpisode,
   buildInstant,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { computeProgress } from './progress';
 
 const getProgress = (records) => computeProgress(buildEpisode(records), buildClock());

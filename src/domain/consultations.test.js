@@ -1,4 +1,4 @@
-import { buildCtgConclusion, buildInstant, MIDWIFE_ID } from '../../dev/testing/recordBuilders';
+import { buildCtgConclusion, buildInstant, MIDWIFE_ID } from '../../testing/recordBuilders';
 import {
   applySyncedConclusion,
   findLatestConclusion,

@@ -6,7 +6,7 @@ import {
   buildLabour,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { listFactorStates } from './factorStates';
 
 function getState(code, overrides) {

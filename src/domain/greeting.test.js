@@ -1,4 +1,4 @@
-import { buildClock, buildInstant } from '../../dev/testing/recordBuilders';
+import { buildClock, buildInstant } from '../../testing/recordBuilders';
 import { getDayPeriod, getShortName } from './greeting';
 
 test.each([

@@ -7,7 +7,7 @@ import {
   buildSession,
   buildVisit,
   MIDWIFE_ID,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { addDays } from './calendarDates';
 import { summarizeHome } from './homeSummary';
 

@@ -3,7 +3,7 @@ import {
   buildEpisode,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { getKspr } from './kspr';
 
 function scoreEpisode({ codes = [], fields = {}, ...overrides }) {

@@ -4,7 +4,7 @@ import {
   buildLabour,
   buildObservation,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { listObservationFindings, listSessionFindings } from './liveFindings';
 
 const timeZone = 'Asia/Jakarta';

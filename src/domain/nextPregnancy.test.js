@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { assessPregnancy } from './assessPregnancy';
 import { prefillNextPregnancy } from './nextPregnancy';
 

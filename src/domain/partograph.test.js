@@ -3,7 +3,7 @@ import {
   buildInstant,
   buildLabour,
   buildObservation,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { getLabourStage, getPartograph, getStageLimit, listDueObservations } from './partograph';
 
 const { now } = buildClock();

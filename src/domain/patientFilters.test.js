@@ -1,9 +1,4 @@
-import {
-  buildEntry,
-  buildLabour,
-  buildReferral,
-  buildSession,
-} from '../../dev/testing/recordBuilders';
+import { buildEntry, buildLabour, buildReferral, buildSession } from '../../testing/recordBuilders';
 import { PATIENT_FILTERS } from './patientFilters';
 
 const severeAnaemia = buildSession({ fields: { hbGdl: 6 } });

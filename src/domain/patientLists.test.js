@@ -1,4 +1,4 @@
-import { buildEntry } from '../../dev/testing/recordBuilders';
+import { buildEntry } from '../../testing/recordBuilders';
 import * as fc from 'fast-check';
 
 import { createPatientListSelector } from './patientLists';

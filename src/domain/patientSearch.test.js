@@ -1,4 +1,4 @@
-import { buildEpisode } from '../../dev/testing/recordBuilders';
+import { buildEpisode } from '../../testing/recordBuilders';
 import { searchPatients, searchSimilarNames } from './patientSearch';
 
 const entries = [

@@ -4,7 +4,7 @@ import {
   buildManualRisk,
   buildReferral,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { sortPatients } from './patientSorting';
 
 const severeAnaemia = buildSession({ fields: { hbGdl: 6 } });

@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildLabour,
   buildReferral,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { assessPregnancy } from './assessPregnancy';
 import { getPregnancyEnd, getPregnancyPrompt, getPregnancyStatus } from './pregnancyStatus';
 

@@ -4,7 +4,7 @@ import {
   buildEpisode,
   buildInstant,
   buildVisit,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { computeProgress } from './progress';
 
 const getTimeline = (records) => computeProgress(buildEpisode(records), buildClock()).timeline;

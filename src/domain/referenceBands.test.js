@@ -1,4 +1,4 @@
-import { buildEpisode, buildManualRisk, buildSession } from '../../dev/testing/recordBuilders';
+import { buildEpisode, buildManualRisk, buildSession } from '../../testing/recordBuilders';
 import {
   compareWithBand,
   getFundalHeightBand,

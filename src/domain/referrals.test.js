@@ -5,7 +5,7 @@ import {
   buildLabour,
   buildReferral,
   PATIENT_ID,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { assessEpisode } from './assessPregnancy';
 import { getReferralSnapshot, getReferralStatus, listRecentDestinations } from './referrals';
 

@@ -1,4 +1,4 @@
-import { buildClock, buildEpisode, buildManualRisk } from '../../dev/testing/recordBuilders';
+import { buildClock, buildEpisode, buildManualRisk } from '../../testing/recordBuilders';
 import {
   isIdentityDifferent,
   buildFirstPregnancyValues,

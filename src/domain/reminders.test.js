@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildVisit,
   MIDWIFE_ID,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { planReminders } from './reminders';
 
 const dueAt = buildInstant('09:00', '2027-01-12');

@@ -5,7 +5,7 @@ import {
   buildLabour,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { listSuggestions } from './suggestions';
 
 function listCodes({ fields = {}, ...overrides }) {

@@ -6,7 +6,7 @@ import {
   buildLabour,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { computeProgress } from './progress';
 
 const TWINS = [buildManualRisk({ code: 'multiple_pregnancy' })];

@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildSession,
   buildVisit,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { addDays } from './calendarDates';
 import { planPostnatalVisits, suggestNextAncVisit } from './visitPlans';
 

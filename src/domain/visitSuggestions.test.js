@@ -5,7 +5,7 @@ import {
   buildInstant,
   buildSession,
   buildVisit,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { getNewVisitDefaults, listSuggestedVisits } from './visitSuggestions';
 
 const clock = buildClock();

@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildSession,
   buildVisit,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { findVisitForSession, getVisitStatus, isVisitOverdue, listVisitsToCancel } from './visits';
 
 const { now, timeZone } = buildClock();

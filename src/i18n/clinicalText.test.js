@@ -3,7 +3,7 @@ import {
   buildEpisode,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import openApi from '../../server/openapi.json';
 import { ALERT_RULES } from '../domain/alertRules';
 import { assessPregnancy } from '../domain/assessPregnancy';

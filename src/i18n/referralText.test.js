@@ -5,7 +5,7 @@ import {
   buildLabour,
   buildManualRisk,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { assessEpisode } from '../domain/assessPregnancy';
 import { setLanguage } from './index';
 import { formatRecentDrugs, formatReferralReason } from './referralText';

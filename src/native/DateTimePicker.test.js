@@ -2,7 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { act, renderAsync } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton } from '../../dev/testing/renderScreen';
+import { pressButton } from '../../testing/renderScreen';
 import { AppProviders } from '../components/AppProviders';
 import { t } from '../i18n';
 import { DateTimePicker } from './DateTimePicker';

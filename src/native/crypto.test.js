@@ -1,7 +1,7 @@
-import { nodeCrypto } from '../../dev/testing/nodeCrypto';
+import { nodeCrypto } from '../../testing/nodeCrypto';
 import { crypto } from './crypto';
 
-jest.mock('expo-crypto', () => require('../../dev/testing/expoCryptoMock'));
+jest.mock('expo-crypto', () => require('../../testing/expoCryptoMock'));
 
 test('decryption returns the plaintext without the zero bytes that a device appends', async () => {
   const key = await nodeCrypto.importKey(await nodeCrypto.generateKey());

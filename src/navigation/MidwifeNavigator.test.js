@@ -1,9 +1,9 @@
-import { getInstantHoursAgo } from '../../dev/testing/relativeDates';
+import { getInstantHoursAgo } from '../../testing/relativeDates';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 
-import { buildCreate, buildRegistration } from '../../dev/testing/recordChanges';
-import { pressButton } from '../../dev/testing/renderScreen';
-import { signInOffline } from '../../dev/testing/testSignIn';
+import { buildCreate, buildRegistration } from '../../testing/recordChanges';
+import { pressButton } from '../../testing/renderScreen';
+import { signInOffline } from '../../testing/testSignIn';
 import { App } from '../App';
 import { saveChanges } from '../store/recordsStore';
 

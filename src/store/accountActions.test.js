@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { buildSignInResponse, signInOffline } from '../../dev/testing/testSignIn';
+import { buildSignInResponse, signInOffline } from '../../testing/testSignIn';
 import { changePassword } from './accountActions';
 import { signOut, useAuthStore } from './authStore';
 

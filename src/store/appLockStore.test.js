@@ -1,5 +1,5 @@
-import { createFakeLocalAuthentication } from '../../dev/testing/fakeLocalAuthentication';
-import { buildSignInResponse, signInOffline } from '../../dev/testing/testSignIn';
+import { createFakeLocalAuthentication } from '../../testing/fakeLocalAuthentication';
+import { buildSignInResponse, signInOffline } from '../../testing/testSignIn';
 import {
   LOCK_TIMEOUT_MS,
   restoreAppLock,

@@ -1,7 +1,7 @@
-import { buildRegistration } from '../../dev/testing/recordChanges';
-import { requestFaults, throwHttpError } from '../../dev/testing/requestFaults';
-import { setUpPhones } from '../../dev/testing/TestPhone';
-import { buildSignInResponse } from '../../dev/testing/testSignIn';
+import { buildRegistration } from '../../testing/recordChanges';
+import { requestFaults, throwHttpError } from '../../testing/requestFaults';
+import { setUpPhones } from '../../testing/TestPhone';
+import { buildSignInResponse } from '../../testing/testSignIn';
 
 const startPhone = setUpPhones();
 let phone, signInResponse;

@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildLabour,
   buildSession,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { getAssessment, getCaseload } from './caseload';
 
 test('a clock tick within the day keeps the caseload identity', () => {

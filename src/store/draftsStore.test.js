@@ -1,5 +1,5 @@
-import { setUpPhones } from '../../dev/testing/TestPhone';
-import { buildSignInResponse } from '../../dev/testing/testSignIn';
+import { setUpPhones } from '../../testing/TestPhone';
+import { buildSignInResponse } from '../../testing/testSignIn';
 
 const DRAFT = { notes: 'Suhu 38°C 🤒' };
 

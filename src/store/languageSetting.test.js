@@ -1,4 +1,4 @@
-import { signInOffline } from '../../dev/testing/testSignIn';
+import { signInOffline } from '../../testing/testSignIn';
 import { getLanguage, setLanguage } from '../i18n';
 import { getApiClient, signOut } from './authStore';
 import { restoreLanguage, saveLanguage, uploadLanguage } from './languageSetting';

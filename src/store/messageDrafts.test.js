@@ -1,4 +1,4 @@
-import { signInOffline } from '../../dev/testing/testSignIn';
+import { signInOffline } from '../../testing/testSignIn';
 import { signOut } from './authStore';
 import {
   appendMessageText,

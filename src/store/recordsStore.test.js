@@ -1,10 +1,6 @@
-import { getRelativeDate, getInstantHoursAgo } from '../../dev/testing/relativeDates';
-import {
-  buildCreate,
-  buildRegistration,
-  buildSessionCreate,
-} from '../../dev/testing/recordChanges';
-import { signInOffline } from '../../dev/testing/testSignIn';
+import { getRelativeDate, getInstantHoursAgo } from '../../testing/relativeDates';
+import { buildCreate, buildRegistration, buildSessionCreate } from '../../testing/recordChanges';
+import { signInOffline } from '../../testing/testSignIn';
 import {
   findPatientByNik,
   getEpisode,

@@ -1,7 +1,7 @@
-import { createFakeNotifications } from '../../dev/testing/fakeNotifications';
-import { buildCreate, buildRegistration } from '../../dev/testing/recordChanges';
-import { buildSignInResponse, signInOffline } from '../../dev/testing/testSignIn';
-import { waitForState } from '../../dev/testing/waitForState';
+import { createFakeNotifications } from '../../testing/fakeNotifications';
+import { buildCreate, buildRegistration } from '../../testing/recordChanges';
+import { buildSignInResponse, signInOffline } from '../../testing/testSignIn';
+import { waitForState } from '../../testing/waitForState';
 import { addDays, toInstant } from '../domain/calendarDates';
 import { summarizeHome } from '../domain/homeSummary';
 import { setLanguage } from '../i18n';

@@ -1,4 +1,4 @@
-import { signInOffline } from '../../dev/testing/testSignIn';
+import { signInOffline } from '../../testing/testSignIn';
 import { ApiError } from '../api';
 import { getCtgResource } from '../api/resources';
 import { getApiClient, signOut } from './authStore';

@@ -1,4 +1,4 @@
-import { createTestPlatform } from '../../dev/testing/createTestPlatform';
+import { createTestPlatform } from '../../testing/createTestPlatform';
 import {
   buildEpisode,
   buildInstant,
@@ -6,7 +6,7 @@ import {
   buildObservation,
   buildSession,
   buildVisit,
-} from '../../dev/testing/recordBuilders';
+} from '../../testing/recordBuilders';
 import { t } from '../i18n';
 import { setPlatform } from '../services/platform';
 import {

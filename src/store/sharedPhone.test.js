@@ -1,7 +1,7 @@
 import axios from 'axios';
 
-import { throwHttpError } from '../../dev/testing/requestFaults';
-import { buildSignInResponse, signInOffline } from '../../dev/testing/testSignIn';
+import { throwHttpError } from '../../testing/requestFaults';
+import { buildSignInResponse, signInOffline } from '../../testing/testSignIn';
 import { getCtgResource } from '../api/resources';
 import { completeSignIn, getAccessToken, signOut } from './authStore';
 import { getMessageText, saveMessageText } from './messageDrafts';

@@ -1,7 +1,7 @@
 import axios from 'axios';
 
-import { requestFaults, throwHttpError } from '../../dev/testing/requestFaults';
-import { buildSignInResponse, signInOffline } from '../../dev/testing/testSignIn';
+import { requestFaults, throwHttpError } from '../../testing/requestFaults';
+import { buildSignInResponse, signInOffline } from '../../testing/testSignIn';
 import { setLanguage } from '../i18n';
 import { formatError } from '../i18n/format';
 import { signOut } from './authStore';

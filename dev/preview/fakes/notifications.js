@@ -1,4 +1,4 @@
-import { createFakeNotifications } from '../../testing/fakeNotifications';
+import { createFakeNotifications } from '../../../testing/fakeNotifications';
 
 export const notifications = createFakeNotifications();
 

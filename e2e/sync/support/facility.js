@@ -1,5 +1,5 @@
-import { setUpPhones } from '../../../dev/testing/TestPhone';
-import { createTestAccount, startTestServer } from '../../../dev/testing/testServer';
+import { setUpPhones } from '../../../testing/TestPhone';
+import { createTestAccount, startTestServer } from '../../../testing/testServer';
 import { createPublicClient } from '../../../src/api';
 
 /** A test may start the server twice, which takes over a minute on a busy machine. */

@@ -3,10 +3,10 @@
  * `{ key, checkServer }` for a save: `checkServer(records)` asserts that the server has it
  * exactly once, and a later save with the same `key` supersedes it.
  */
-import { getInstantHoursAgo } from '../../../dev/testing/relativeDates';
+import { getInstantHoursAgo } from '../../../testing/relativeDates';
 import { randomUUID } from 'node:crypto';
 
-import { buildRegistration, buildSessionCreate } from '../../../dev/testing/recordChanges';
+import { buildRegistration, buildSessionCreate } from '../../../testing/recordChanges';
 
 const SHARED_NIK = '3201000000000001';
 const INVALID_HB_GDL = 25;

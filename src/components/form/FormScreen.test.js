@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { pressButton, renderScreen, typeText } from '../../../dev/testing/renderScreen';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { pressButton, renderScreen, typeText } from '../../../testing/renderScreen';
+import { signInOffline } from '../../../testing/testSignIn';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { getPlatform } from '../../services/platform';
 import { getDraft } from '../../store/draftsStore';

@@ -1,4 +1,4 @@
-import { buildClock } from '../../../dev/testing/recordBuilders';
+import { buildClock } from '../../../testing/recordBuilders';
 import { findPatientErrors, findPatientWarnings } from './patientRules';
 
 test.each([

@@ -4,7 +4,7 @@ import {
   buildInstant,
   buildPregnancy,
   buildSession,
-} from '../../../dev/testing/recordBuilders';
+} from '../../../testing/recordBuilders';
 import {
   findClosureErrors,
   findOutcomeErrors,

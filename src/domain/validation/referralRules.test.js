@@ -1,4 +1,4 @@
-import { buildClock, buildInstant, buildReferral } from '../../../dev/testing/recordBuilders';
+import { buildClock, buildInstant, buildReferral } from '../../../testing/recordBuilders';
 import { findReferralErrors } from './referralRules';
 
 test.each([

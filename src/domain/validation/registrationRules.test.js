@@ -1,4 +1,4 @@
-import { buildClock, buildEpisode } from '../../../dev/testing/recordBuilders';
+import { buildClock, buildEpisode } from '../../../testing/recordBuilders';
 import { findRegistrationErrors } from './registrationRules';
 
 const clock = buildClock();

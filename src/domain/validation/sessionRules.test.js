@@ -5,7 +5,7 @@ import {
   buildLabour,
   buildObservation,
   buildSession,
-} from '../../../dev/testing/recordBuilders';
+} from '../../../testing/recordBuilders';
 import { findObservationErrors, findSessionErrors, findVoidingErrors } from './sessionRules';
 
 const clock = buildClock();

@@ -3,7 +3,7 @@ import {
   buildEpisode,
   buildInstant,
   buildVisit,
-} from '../../../dev/testing/recordBuilders';
+} from '../../../testing/recordBuilders';
 import { findVisitErrors } from './visitRules';
 
 const pastVisit = buildVisit({ dueAt: buildInstant('23:59', '2027-01-08') });

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import axios from 'axios';
 
-import { createTestPlatform } from '../../../dev/testing/createTestPlatform';
-import { pressButton, renderScreen, typeText } from '../../../dev/testing/renderScreen';
-import { throwHttpError } from '../../../dev/testing/requestFaults';
+import { createTestPlatform } from '../../../testing/createTestPlatform';
+import { pressButton, renderScreen, typeText } from '../../../testing/renderScreen';
+import { throwHttpError } from '../../../testing/requestFaults';
 import { setPlatform } from '../../services/platform';
 import { requestCode, useSignInStore } from '../../store/signInStore';
 import { CodeScreen } from './CodeScreen';

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 import { ScrollView } from 'react-native';
 
-import { buildCreate, buildRegistration } from '../../../dev/testing/recordChanges';
-import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { buildCreate, buildRegistration } from '../../../testing/recordChanges';
+import { pressButton, renderScreen } from '../../../testing/renderScreen';
+import { signInOffline } from '../../../testing/testSignIn';
 import { CTG_KEY, getConsultationResource, getCtgResource } from '../../api/resources';
 import { restoreAppLock, useAppLockStore } from '../../store/appLockStore';
 import { getApiClient } from '../../store/authStore';

@@ -5,15 +5,15 @@ import {
   buildLabour,
   buildSession,
   buildVisit,
-} from '../../../dev/testing/recordBuilders';
-import { pressButton, typeText } from '../../../dev/testing/renderScreen';
+} from '../../../testing/recordBuilders';
+import { pressButton, typeText } from '../../../testing/renderScreen';
 import {
   getStoredEpisode,
   getStoredLabour,
   pressOption,
   renderLabour,
-} from '../../../dev/testing/renderSessionRoute';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+} from '../../../testing/renderSessionRoute';
+import { signInOffline } from '../../../testing/testSignIn';
 import { getLatestValues } from './labourState';
 
 const NOW = buildInstant('10:00');

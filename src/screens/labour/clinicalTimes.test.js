@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildInstant, buildLabour, buildObservation } from '../../../dev/testing/recordBuilders';
-import { pressButton, typeText } from '../../../dev/testing/renderScreen';
-import { getStoredLabour, renderLabour } from '../../../dev/testing/renderSessionRoute';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { buildInstant, buildLabour, buildObservation } from '../../../testing/recordBuilders';
+import { pressButton, typeText } from '../../../testing/renderScreen';
+import { getStoredLabour, renderLabour } from '../../../testing/renderSessionRoute';
+import { signInOffline } from '../../../testing/testSignIn';
 import { updateClock } from '../../store/clockStore';
 import { saveChanges } from '../../store/recordsStore';
 

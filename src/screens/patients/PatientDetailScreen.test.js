@@ -1,17 +1,17 @@
-import { storeServerEpisode } from '../../../dev/testing/syncResults';
+import { storeServerEpisode } from '../../../testing/syncResults';
 import {
   PREGNANCY_ID,
   buildManualRisk,
   buildEpisode,
   buildVisit,
-} from '../../../dev/testing/recordBuilders';
-import { getRelativeInstant, getRelativeDate } from '../../../dev/testing/relativeDates';
+} from '../../../testing/recordBuilders';
+import { getRelativeInstant, getRelativeDate } from '../../../testing/relativeDates';
 import { fireEvent, act, screen } from '@testing-library/react-native';
 
 import { PagerView } from '../../../dev/preview/fakes/PagerView';
-import { buildRegistration, buildSessionCreate } from '../../../dev/testing/recordChanges';
-import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { buildRegistration, buildSessionCreate } from '../../../testing/recordChanges';
+import { pressButton, renderScreen } from '../../../testing/renderScreen';
+import { signInOffline } from '../../../testing/testSignIn';
 import { getEpisode, saveChanges } from '../../store/recordsStore';
 import { PatientListScreen } from './PatientListScreen';
 import { PATIENT_ROUTES } from './routes';

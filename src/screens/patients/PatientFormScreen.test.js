@@ -1,10 +1,10 @@
-import { getRelativeDate } from '../../../dev/testing/relativeDates';
-import { buildRejection, failLastOperation } from '../../../dev/testing/syncResults';
+import { getRelativeDate } from '../../../testing/relativeDates';
+import { buildRejection, failLastOperation } from '../../../testing/syncResults';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCreate, buildRegistration } from '../../../dev/testing/recordChanges';
-import { pressButton, renderScreen, typeText } from '../../../dev/testing/renderScreen';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { buildCreate, buildRegistration } from '../../../testing/recordChanges';
+import { pressButton, renderScreen, typeText } from '../../../testing/renderScreen';
+import { signInOffline } from '../../../testing/testSignIn';
 import {
   getPatientEpisodes,
   getEpisode,

@@ -1,9 +1,9 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
-import { createFakeLocalAuthentication } from '../../../dev/testing/fakeLocalAuthentication';
-import { buildRegistration } from '../../../dev/testing/recordChanges';
-import { pressButton, typeText } from '../../../dev/testing/renderScreen';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { createFakeLocalAuthentication } from '../../../testing/fakeLocalAuthentication';
+import { buildRegistration } from '../../../testing/recordChanges';
+import { pressButton, typeText } from '../../../testing/renderScreen';
+import { signInOffline } from '../../../testing/testSignIn';
 import { INVITATIONS_RESOURCE } from '../../api/accountsApi';
 import { App } from '../../App';
 import { LOCK_TIMEOUT_MS } from '../../store/appLockStore';

@@ -1,13 +1,9 @@
-import { getInstantHoursAgo } from '../../../dev/testing/relativeDates';
+import { getInstantHoursAgo } from '../../../testing/relativeDates';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildCreate,
-  buildRegistration,
-  buildSessionCreate,
-} from '../../../dev/testing/recordChanges';
-import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+import { buildCreate, buildRegistration, buildSessionCreate } from '../../../testing/recordChanges';
+import { pressButton, renderScreen } from '../../../testing/renderScreen';
+import { signInOffline } from '../../../testing/testSignIn';
 import { saveChanges } from '../../store/recordsStore';
 import { ProgressScreen } from './ProgressScreen';
 import { ReferralDetailScreen } from '../referrals/ReferralDetailScreen';

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildInstant, buildSession, PREGNANCY_ID } from '../../../dev/testing/recordBuilders';
-import { pressButton, typeText } from '../../../dev/testing/renderScreen';
+import { buildInstant, buildSession, PREGNANCY_ID } from '../../../testing/recordBuilders';
+import { pressButton, typeText } from '../../../testing/renderScreen';
 import {
   getStoredEpisode,
   pressOption,
   renderSessionRoute,
-} from '../../../dev/testing/renderSessionRoute';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+} from '../../../testing/renderSessionRoute';
+import { signInOffline } from '../../../testing/testSignIn';
 import { useSyncStore } from '../../store/syncStore';
 
 function renderNewSession(type, records) {

@@ -9,15 +9,15 @@ import {
   buildReferral,
   buildSession,
   buildVisit,
-} from '../../../dev/testing/recordBuilders';
-import { buildCreate } from '../../../dev/testing/recordChanges';
-import { pressButton, renderScreen } from '../../../dev/testing/renderScreen';
+} from '../../../testing/recordBuilders';
+import { buildCreate } from '../../../testing/recordChanges';
+import { pressButton, renderScreen } from '../../../testing/renderScreen';
 import {
   buildRejection,
   failLastOperation,
   storeServerEpisode,
-} from '../../../dev/testing/syncResults';
-import { signInOffline } from '../../../dev/testing/testSignIn';
+} from '../../../testing/syncResults';
+import { signInOffline } from '../../../testing/testSignIn';
 import { t } from '../../i18n';
 import { getRecord, saveChanges } from '../../store/recordsStore';
 import { PATIENT_ROUTES } from '../patients/routes';

@@ -5,7 +5,7 @@ import {
   buildClock,
   buildEpisode,
   buildLabour,
-} from '../../../dev/testing/recordBuilders';
+} from '../../../testing/recordBuilders';
 import { computeProgress } from '../../domain/progress';
 import { setLanguage } from '../../i18n';
 import { listPartographPanels } from './partographPanels';

@@ -7,7 +7,7 @@ import {
   buildManualRisk,
   buildReferral,
   buildSession,
-} from '../../../dev/testing/recordBuilders';
+} from '../../../testing/recordBuilders';
 import { setLanguage } from '../../i18n';
 import { markup } from './markup';
 import { buildPregnancyRecord } from './pregnancyRecord';

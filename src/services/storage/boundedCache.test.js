@@ -1,4 +1,4 @@
-import { createTestPlatform } from '../../../dev/testing/createTestPlatform';
+import { createTestPlatform } from '../../../testing/createTestPlatform';
 import { createBoundedCache } from './boundedCache';
 import { openUserStorage } from './userStorage';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createTestNamespace } from '../../../dev/testing/testNamespace';
+import { createTestNamespace } from '../../../testing/testNamespace';
 import { openOperationQueue } from './operationQueue';
 
 const buildItem = (index, version = 0) => ({ index, version, operation: { id: `id-${index}` } });

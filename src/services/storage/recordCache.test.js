@@ -1,4 +1,4 @@
-import { createTestNamespace } from '../../../dev/testing/testNamespace';
+import { createTestNamespace } from '../../../testing/testNamespace';
 import { openRecordCache } from './recordCache';
 
 const CHECKPOINT = { cursor: 'first', hasDownloaded: true };

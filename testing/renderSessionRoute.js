@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SESSION_ROUTES } from '../../src/screens/sessions/routes';
-import { getEpisode, saveChanges } from '../../src/store/recordsStore';
+import { SESSION_ROUTES } from '../src/screens/sessions/routes';
+import { getEpisode, saveChanges } from '../src/store/recordsStore';
 import { buildEpisode, PREGNANCY_ID } from './recordBuilders';
 import { renderScreen } from './renderScreen';
 

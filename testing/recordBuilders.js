@@ -1,8 +1,8 @@
 // Records as the store holds them. The defaults are a woman of 27 without a risk factor, who is
 // at 31w5d on the default clock.
-import { getDateAtGaDays } from '../../src/domain/gestation';
-import { assessEpisode } from '../../src/domain/assessPregnancy';
-import { addDays, toCalendarDate } from '../../src/domain/calendarDates';
+import { getDateAtGaDays } from '../src/domain/gestation';
+import { assessEpisode } from '../src/domain/assessPregnancy';
+import { addDays, toCalendarDate } from '../src/domain/calendarDates';
 
 function formatId(number) {
   return `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;

@@ -1,11 +1,11 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
-import { AppProviders } from '../../src/components/AppProviders';
-import { setLanguage } from '../../src/i18n';
-import { Stack } from '../../src/navigation/Stack';
-import { updateClock } from '../../src/store/clockStore';
-import { clearFeedback } from '../../src/store/feedbackStore';
+import { AppProviders } from '../src/components/AppProviders';
+import { setLanguage } from '../src/i18n';
+import { Stack } from '../src/navigation/Stack';
+import { updateClock } from '../src/store/clockStore';
+import { clearFeedback } from '../src/store/feedbackStore';
 
 /** Renders `component` in the app's providers, above the real stores. Call `signInOffline` first. */
 export async function renderScreen(component, { params, routes } = {}) {

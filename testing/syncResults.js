@@ -1,4 +1,4 @@
-import { active, updateQueue } from '../../src/store/activeReplica';
+import { active, updateQueue } from '../src/store/activeReplica';
 
 /** Stores the records of `episode` in the cache, as a download does. */
 export function storeServerEpisode({ patient, pregnancy, ...recordLists }) {

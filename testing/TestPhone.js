@@ -16,13 +16,13 @@ function loadApp(adapter) {
   jest.doMock('date-fns-tz', () => dateFnsTz);
   jest.isolateModules(() => {
     app = {
-      ...require('../../src/services/platform'),
-      ...require('../../src/store/authStore'),
-      ...require('../../src/store/draftsStore'),
-      ...require('../../src/store/facilityActions'),
-      ...require('../../src/store/recordsStore'),
-      ...require('../../src/store/replicaLifecycle'),
-      ...require('../../src/store/syncStore'),
+      ...require('../src/services/platform'),
+      ...require('../src/store/authStore'),
+      ...require('../src/store/draftsStore'),
+      ...require('../src/store/facilityActions'),
+      ...require('../src/store/recordsStore'),
+      ...require('../src/store/replicaLifecycle'),
+      ...require('../src/store/syncStore'),
     };
   });
   return app;

@@ -1,4 +1,4 @@
-import { openUserStorage } from '../../src/services/storage/userStorage';
+import { openUserStorage } from '../src/services/storage/userStorage';
 import { createTestPlatform } from './createTestPlatform';
 
 /** Returns an empty encrypted namespace, with the means to corrupt it and to fail its writes. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { setPlatform } from '../../src/services/platform';
-import { completeSignIn, restoreSignIn, signOut } from '../../src/store/authStore';
-import { useRecordsStore } from '../../src/store/recordsStore';
+import { setPlatform } from '../src/services/platform';
+import { completeSignIn, restoreSignIn, signOut } from '../src/store/authStore';
+import { useRecordsStore } from '../src/store/recordsStore';
 import { createFakeNetwork, createTestPlatform } from './createTestPlatform';
 import { waitForState } from './waitForState';
 
