@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { AppProviders } from './components/AppProviders';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -24,6 +24,10 @@ export function App({ platform }) {
   // A state initializer runs once and before the first render of the children.
   useState(() => initializeApp(platform));
   useClockTicks();
+  // An app that was killed while sharing leaves an unencrypted PDF behind.
+  useEffect(() => {
+    platform.documents.removeFiles();
+  }, [platform]);
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
   const isCovered = useAppLockStore(selectIsCovered);
   const isLockEnabled = useAppLockStore((state) => state.isEnabled);
