@@ -1,7 +1,6 @@
 """The JSON form of a record: its content, plus each metadata column that is not null."""
 
 from datetime import datetime
-from itertools import chain
 from typing import Any
 
 from sqlalchemy import ColumnElement, DateTime, Text, cast, func
@@ -36,16 +35,22 @@ def serialize_record(record: Record) -> dict[str, Any]:
     }
 
 
+def build_json_member(name: str, column: InstrumentedAttribute[Any]) -> ColumnElement[str]:
+    """Return `"name":value,` as SQL, which is NULL when `column` is."""
+    is_instant = isinstance(column.type, DateTime)
+    value = func.to_char(column, SQL_INSTANT_FORMAT) if is_instant else column
+    return f'"{name}":' + cast(func.to_json(value), Text) + ","
+
+
 def build_json_expression() -> ColumnElement[str]:
-    """Return `serialize_record` as SQL, so that a download decodes and encodes no record."""
-    pairs = (
-        (name, func.to_char(column, SQL_INSTANT_FORMAT))
-        if isinstance(column.type, DateTime)
-        else (name, column)
-        for name, column in METADATA_COLUMNS.items()
-    )
-    metadata = func.jsonb_strip_nulls(func.jsonb_build_object(*chain.from_iterable(pairs)))
-    return cast(Record.content.concat(metadata), Text)
+    """Return `serialize_record` as SQL, so that a download decodes and encodes no record.
+
+    Joining text is faster than building JSONB. `concat` skips the NULL members.
+    """
+    members = (build_json_member(name, column) for name, column in METADATA_COLUMNS.items())
+    # A pregnancy's content repeats the `patientId` column.
+    content = cast(Record.content.op("-")(cast("patientId", Text)), Text)
+    return func.concat("{", *members, func.ltrim(content, "{"))
 
 
 def build_view(schema: type[ModelT], record: Record, **computed_values: object) -> ModelT:
