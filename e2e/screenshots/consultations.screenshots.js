@@ -148,8 +148,13 @@ test('obstetrician takeover', async ({ page, context, midwife, obstetrician, cap
 });
 
 test('obstetrician inbox', async ({ page, midwife, obstetrician, captureScreen }) => {
+  // Every test's consultations share one queue.
+  await page.route('**/consultations/queue', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [] }),
+  );
   await signIn(page, obstetrician);
   await captureScreen('inbox-empty');
+  await page.unrouteAll({ behavior: 'wait' });
   await openTab(page, 'History');
   await findText(page, t('consultations.history.emptyTitle')).waitFor();
   await captureScreen('inbox-history-empty');

@@ -12,13 +12,16 @@ import { Column, Row } from '../Layout';
 import { Screen } from '../Screen';
 import { FormContext } from './Field';
 
+/** Keeps the title of a card visible above its first field. */
+const SCROLL_MARGIN = 56;
+
 function measureTop(view) {
   return new Promise((resolve) => view.measureInWindow((left, top) => resolve(top)));
 }
 
 async function scrollToFirstView(scrollView, contentView, views) {
   const [contentTop, ...tops] = await Promise.all([contentView, ...views].map(measureTop));
-  scrollView.scrollTo({ y: Math.max(0, Math.min(...tops) - contentTop - SPACING.xl) });
+  scrollView.scrollTo({ y: Math.max(0, Math.min(...tops) - contentTop - SCROLL_MARGIN) });
 }
 
 /** The failure of the last submit that belongs to no visible field. */

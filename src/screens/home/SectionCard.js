@@ -16,7 +16,7 @@ export function SectionCard({ title, totalCount, isUrgent, onShowAll, children }
   return (
     <Card role="region" aria-label={title} style={[styles.card, isUrgent && styles.urgentCard]}>
       <Row style={styles.header}>
-        {isUrgent && <Icon name="warning" tone="red" />}
+        {isUrgent && <Icon name="emergency" tone="red" />}
         <AppText
           variant="heading"
           tone={isUrgent ? 'red' : undefined}
