@@ -1,19 +1,23 @@
 import { sortByKeys } from './sortByKeys';
 
+function groupByRecordType(records) {
+  const recordsByType = {};
+  records.forEach((record) => (recordsByType[record.recordType] ??= []).push(record));
+  return recordsByType;
+}
+
 function buildEpisode(patient, pregnancy, records) {
   const children = records.filter((record) => record.pregnancyId === pregnancy.id);
   const members = [patient, pregnancy].concat(children);
+  const childrenByType = groupByRecordType(children);
   const listChildren = (recordType, dateKey) =>
-    sortByKeys(
-      children.filter((record) => record.recordType === recordType && !record.deletedAt),
-      [dateKey, 'createdAt', 'id'],
-    );
+    sortByKeys(childrenByType[recordType] ?? [], [dateKey, 'createdAt', 'id']);
   return {
     patient,
     pregnancy,
     sessions: listChildren('session', 'date'),
     manualRisks: listChildren('manualRisk', 'detectedAt'),
-    visits: listChildren('visit', 'dueAt'),
+    visits: listChildren('visit', 'dueAt').filter((visit) => !visit.deletedAt),
     referrals: listChildren('referral', 'referredAt'),
     ctgConclusions: listChildren('ctgConclusion', 'recordedAt'),
     isPending: members.some((record) => record.isPending),
