@@ -38,6 +38,7 @@ export function createTestPlatform(overrides) {
     keyValueStore: createFakeKeyValueStore(),
     secureStore: createFakeKeyValueStore(),
     crypto: nodeCrypto,
+    documents: { sharePdf: async () => {}, removeFiles() {} },
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     notifications: createFakeNotifications(),

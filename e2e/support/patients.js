@@ -18,7 +18,7 @@ export async function searchPatients(page, query) {
   await page.getByRole('searchbox', { name: t('patients.search.placeholder') }).fill(query);
 }
 
-export async function waitForPatientDetail(page) {
+async function waitForPatientDetail(page) {
   await page.getByRole('tab', { name: t('patients.detail.segments.sessions') }).waitFor();
 }
 

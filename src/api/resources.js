@@ -2,7 +2,7 @@
 // query cache, and `cacheName` selects the bounded cache that keeps it for offline reading.
 
 export const CTG_KEY = ['ctg'];
-export const CTG_LISTS_KEY = [...CTG_KEY, 'list'];
+const CTG_LISTS_KEY = [...CTG_KEY, 'list'];
 export const CONSULTATION_LISTS_KEY = ['consultations', 'list'];
 
 export const getCtgResource = (ctgId) => ({

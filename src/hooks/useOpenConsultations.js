@@ -9,5 +9,3 @@ export function useOpenConsultations() {
   const consultations = useServerList(CONSULTATION_LIST_RESOURCE).data ?? [];
   return consultations.filter((item) => isAwaitingAnswer(item) || isUnread(item, userId));
 }
-
-export const useOpenConsultationCount = () => useOpenConsultations().length;
