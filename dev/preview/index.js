@@ -7,11 +7,11 @@ import { appState } from '../../src/native/appState';
 import { crypto } from '../../src/native/crypto';
 import { locale } from '../../src/native/locale';
 import { network } from '../../src/native/network';
+import { PagerView } from '../../testing/PagerView';
 import { DateTimePicker } from './fakes/DateTimePicker';
 import { documents } from './fakes/documents';
 import { localAuthentication } from './fakes/localAuthentication';
 import { notifications } from './fakes/notifications';
-import { PagerView } from './fakes/PagerView';
 import { secureStore } from './fakes/secureStore';
 import './preview.css';
 

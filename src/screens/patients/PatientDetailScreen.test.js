@@ -8,7 +8,7 @@ import {
 import { getRelativeInstant, getRelativeDate } from '../../../testing/relativeDates';
 import { fireEvent, act, screen } from '@testing-library/react-native';
 
-import { PagerView } from '../../../dev/preview/fakes/PagerView';
+import { PagerView } from '../../../testing/PagerView';
 import { buildRegistration, buildSessionCreate } from '../../../testing/recordChanges';
 import { pressButton, renderScreen } from '../../../testing/renderScreen';
 import { signInOffline } from '../../../testing/testSignIn';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { PagerView } from '../../../dev/preview/fakes/PagerView';
+import { PagerView } from '../../../testing/PagerView';
 import {
   buildEpisode,
   buildInstant,
